@@ -1,0 +1,6 @@
+/**
+ * Every background task. `schedule` is a cron expression in UTC; a task without one runs when a
+ * job is added for it. Payloads are stored unencrypted, so they hold only ids.
+ * @type {{name: string, schedule?: string, run: (dependencies: object, payload: object) => Promise<void>}[]}
+ */
+export const TASKS = [];
