@@ -1,0 +1,29 @@
+import { createFakeAppState } from './fake-app-state';
+import { createFakeBiometrics } from './fake-biometrics';
+import { createFakeCrashReporter } from './fake-crash-reporter';
+import { createFakeCrypto } from './fake-crypto';
+import { createFakeHttpAdapter, createFakeNetwork } from './fake-network';
+import { createFakeKeyValueStorage, createFakeSecureStorage } from './fake-storage';
+import { FakeDatePicker } from './FakeDatePicker';
+
+/** Returns the adapters of one new fake device. Passing them to a new runtime restarts the app. */
+export function createFakeAdapters() {
+  const network = createFakeNetwork();
+  return {
+    network,
+    httpAdapter: createFakeHttpAdapter(network),
+    secureStorage: createFakeSecureStorage(),
+    keyValueStorage: createFakeKeyValueStorage(),
+    crypto: createFakeCrypto(),
+    appState: createFakeAppState(),
+    biometrics: createFakeBiometrics(),
+    crashReporter: createFakeCrashReporter(),
+    screenPrivacy: { enable: jest.fn(async () => {}), disable: jest.fn(async () => {}) },
+    clipboard: { copyText: jest.fn(async () => {}) },
+    linking: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    haptics: { notifySelection: jest.fn(), notifySuccess: jest.fn(), notifyError: jest.fn() },
+    display: { useFontScale: jest.fn(() => 1) },
+    device: { name: 'Test phone' },
+    DatePicker: FakeDatePicker,
+  };
+}
