@@ -1,0 +1,35 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { createLetter, deleteMessage, listMessages, updateMessage } from '../services/messages';
+import { saveRecord } from '../services/save-record';
+import { removeCachedRecord, upsertCachedRecord } from '../store/cache-updates';
+import { queryKeys } from '../store/query-keys';
+import { useApiClient, useRuntime } from './use-runtime';
+
+export function getMessagesQuery(apiClient, vaultId) {
+  return { queryKey: queryKeys.messages(vaultId), queryFn: () => listMessages(apiClient, vaultId) };
+}
+
+export function useMessages(vaultId) {
+  return useQuery(getMessagesQuery(useApiClient(), vaultId));
+}
+
+export function useSaveMessage(vaultId) {
+  const { apiClient, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (message) =>
+      saveRecord(message, {
+        create: (record) => createLetter(apiClient, vaultId, record),
+        update: (record) => updateMessage(apiClient, record),
+      }),
+    onSuccess: (message) => upsertCachedRecord(queryClient, queryKeys.messages(vaultId), message),
+  });
+}
+
+export function useDeleteMessage(vaultId) {
+  const { apiClient, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (messageId) => deleteMessage(apiClient, messageId),
+    onSuccess: (_, messageId) =>
+      removeCachedRecord(queryClient, queryKeys.messages(vaultId), messageId),
+  });
+}
