@@ -1,0 +1,32 @@
+import { appState } from '../../../src/adapters/app-state';
+import { audio } from '../../../src/adapters/audio';
+import { clipboard } from '../../../src/adapters/clipboard';
+import { crypto } from '../../../src/adapters/crypto';
+import { linking } from '../../../src/adapters/linking';
+import { readPreviewSettings } from '../preview-settings';
+import { browserBiometrics } from './browser-biometrics';
+import { createBrowserDisplay } from './browser-display';
+import { browserNetwork } from './browser-network';
+import { createBrowserStorage } from './browser-storage';
+
+async function doNothing() {}
+
+/** A device adapter is used as it is wherever its library has a working browser build. */
+export function createBrowserAdapters() {
+  return {
+    appState,
+    audio,
+    clipboard,
+    crypto,
+    biometrics: browserBiometrics,
+    crashReporter: { captureError: (error) => console.error(error), addFailedCall: doNothing },
+    device: { name: 'Browser preview' },
+    display: createBrowserDisplay(readPreviewSettings().fontScale),
+    haptics: { notifySelection: doNothing, notifySuccess: doNothing, notifyError: doNothing },
+    keyValueStorage: createBrowserStorage('key-value/'),
+    linking: { ...linking, openSettings: doNothing },
+    network: browserNetwork,
+    screenPrivacy: { enable: doNothing, disable: doNothing },
+    secureStorage: createBrowserStorage('secure/'),
+  };
+}

@@ -1,0 +1,11 @@
+const STORAGE_KEY = 'preview-settings';
+
+/**
+ * Reads the JSON that steers the browser stand-ins. The browser tests write it to localStorage.
+ *
+ * @returns {{ apiUrl?: string, isOffline?: boolean, fontScale?: number,
+ *   biometrics?: 'accept' | 'reject' }} `biometrics` is absent on a device without a passcode.
+ */
+export function readPreviewSettings() {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
+}

@@ -1,0 +1,34 @@
+import { appState } from './app-state';
+import { audio } from './audio';
+import { biometrics } from './biometrics';
+import { clipboard } from './clipboard';
+import { createCrashReporter } from './crash-reporter';
+import { crypto } from './crypto';
+import { device } from './device';
+import { display } from './display';
+import { haptics } from './haptics';
+import { keyValueStorage } from './key-value-storage';
+import { linking } from './linking';
+import { network } from './network';
+import { screenPrivacy } from './screen-privacy';
+import { secureStorage } from './secure-storage';
+
+/** Crash reports are off unless `sentryDsn` is given. */
+export function createDeviceAdapters({ sentryDsn } = {}) {
+  return {
+    crashReporter: createCrashReporter({ dsn: sentryDsn }),
+    appState,
+    audio,
+    biometrics,
+    clipboard,
+    crypto,
+    device,
+    display,
+    haptics,
+    keyValueStorage,
+    linking,
+    network,
+    screenPrivacy,
+    secureStorage,
+  };
+}
