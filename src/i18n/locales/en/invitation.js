@@ -1,1 +1,59 @@
-export default {};
+export default {
+  title: 'Invitation',
+  heading: '{{name}} invited you to their vault',
+  introduction: 'It holds what the family would need if something happened to {{name}}.',
+  level: {
+    full: 'You can read, add to and change every section.',
+    view: 'You can read every section.',
+    limited: 'You can read {{sections}}.',
+    messages_only: 'You will get the letters and voice messages that {{name}} releases to you.',
+  },
+  sentTo: 'Sent to',
+  validUntil: 'Accept by {{date}}',
+  accept: 'Accept',
+  decline: 'Decline',
+  accepted: 'You can now open {{name}}’s vault',
+  signedOut: {
+    notice: 'To accept, use an account with this email address. We’ll bring you back here.',
+    signUp: 'Create my account',
+    signIn: 'I already have an account',
+  },
+  wrongAccount: {
+    title: 'This invitation is for another address',
+    message: '{{name}} sent it to {{inviteEmail}}. You are signed in as {{email}}.',
+    action: 'Switch account',
+    dismiss: 'Stay signed in',
+  },
+  confirmDecline: {
+    title: 'Decline {{name}}’s invitation?',
+    message: 'We’ll let {{name}} know. You would need a new invitation to see the vault.',
+    confirm: 'Decline',
+    cancel: 'Go back',
+  },
+  outcome: {
+    expired: {
+      title: 'Invitation expired',
+      message: 'Invitations last 14 days. Ask {{name}} to send you a new one.',
+    },
+    revoked: {
+      title: 'Invitation withdrawn',
+      message: '{{name}} took this invitation back, so it no longer opens the vault.',
+    },
+    declined: {
+      title: 'Invitation declined',
+      message: 'If you change your mind, ask {{name}} to invite you again.',
+    },
+    accepted: {
+      title: 'Already accepted',
+      message: '{{name}}’s vault is in Shared With Me, in the account that accepted.',
+    },
+    invalid: {
+      title: 'This link no longer works',
+      message:
+        'A newer invitation may have replaced it. Use the latest email, or look in Shared With Me.',
+    },
+  },
+  openVault: 'Open the vault',
+  openShared: 'Go to Shared With Me',
+  signIn: 'Sign in',
+};
