@@ -9,3 +9,9 @@ const STORAGE_KEY = 'preview-settings';
 export function readPreviewSettings() {
   return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
 }
+
+/** A writer in the same tab must dispatch the storage event itself. */
+export function subscribeToPreviewSettings(listener) {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}

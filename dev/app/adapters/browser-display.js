@@ -1,3 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { readPreviewSettings, subscribeToPreviewSettings } from '../preview-settings';
+
 const TEXT_SELECTOR = '[dir], input, textarea';
 
 /**
@@ -18,9 +21,18 @@ function getMaximumScale(element) {
   return Infinity;
 }
 
-function scaleText(fontScale) {
+function getFontScale() {
+  return readPreviewSettings().fontScale ?? 1;
+}
+
+function useFontScale() {
+  return useSyncExternalStore(subscribeToPreviewSettings, getFontScale);
+}
+
+function scaleText() {
+  const fontScale = getFontScale();
   for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
-    const scale = Math.min(fontScale, getMaximumScale(element));
+    const scale = fontScale === 1 ? 1 : Math.min(fontScale, getMaximumScale(element));
     element.style.textSizeAdjust = `${scale * 100}%`;
   }
 }
@@ -29,10 +41,8 @@ function scaleText(fontScale) {
  * Emulates the system text size as a phone applies it: font sizes and line heights grow, and no
  * other length does. Chromium applies text-size-adjust only while it emulates a mobile device.
  */
-export function createBrowserDisplay(fontScale = 1) {
-  if (fontScale !== 1) {
-    const observer = new MutationObserver(() => scaleText(fontScale));
-    observer.observe(document.body, { childList: true, subtree: true });
-  }
-  return { useFontScale: () => fontScale };
+export function createBrowserDisplay() {
+  new MutationObserver(scaleText).observe(document.body, { childList: true, subtree: true });
+  subscribeToPreviewSettings(scaleText);
+  return { useFontScale };
 }

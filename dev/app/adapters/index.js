@@ -3,7 +3,6 @@ import { audio } from '../../../src/adapters/audio';
 import { clipboard } from '../../../src/adapters/clipboard';
 import { crypto } from '../../../src/adapters/crypto';
 import { linking } from '../../../src/adapters/linking';
-import { readPreviewSettings } from '../preview-settings';
 import { browserBiometrics } from './browser-biometrics';
 import { createBrowserDisplay } from './browser-display';
 import { browserNetwork } from './browser-network';
@@ -21,7 +20,7 @@ export function createBrowserAdapters() {
     biometrics: browserBiometrics,
     crashReporter: { captureError: (error) => console.error(error), addFailedCall: doNothing },
     device: { name: 'Browser preview' },
-    display: createBrowserDisplay(readPreviewSettings().fontScale),
+    display: createBrowserDisplay(),
     haptics: { notifySelection: doNothing, notifySuccess: doNothing, notifyError: doNothing },
     keyValueStorage: createBrowserStorage('key-value/'),
     linking: { ...linking, openSettings: doNothing },
