@@ -2,15 +2,24 @@ import { createFakeAppState } from './fake-app-state';
 import { createFakeBiometrics } from './fake-biometrics';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakeCrypto } from './fake-crypto';
+import { createFakeFiles } from './fake-files';
 import { createFakeHttpAdapter, createFakeNetwork } from './fake-network';
+import { createFakePdfViewer } from './fake-pdf-viewer';
+import { createFakePickers } from './fake-pickers';
+import { createFakeScanner } from './fake-scanner';
 import { createFakeKeyValueStorage, createFakeSecureStorage } from './fake-storage';
 import { FakeDatePicker } from './FakeDatePicker';
 
 /** Returns the adapters of one new fake device. Passing them to a new runtime restarts the app. */
 export function createFakeAdapters() {
   const network = createFakeNetwork();
+  const files = createFakeFiles({ network });
   return {
     network,
+    files,
+    pickers: createFakePickers({ files }),
+    scanner: createFakeScanner({ files }),
+    PdfViewer: createFakePdfViewer({ files }),
     httpAdapter: createFakeHttpAdapter(network),
     secureStorage: createFakeSecureStorage(),
     keyValueStorage: createFakeKeyValueStorage(),
