@@ -1,0 +1,1 @@
+-- Queues stored files for deletion.

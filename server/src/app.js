@@ -1,0 +1,55 @@
+import Fastify, { LogController } from 'fastify';
+import { createLogger } from './logger.js';
+import healthRoutes from './modules/health/routes.js';
+import linkRoutes from './modules/links/routes.js';
+import authentication from './plugins/authentication.js';
+import errorHandler, { sendError } from './plugins/error-handler.js';
+import jsonBody from './plugins/json-body.js';
+import openapi from './plugins/openapi.js';
+import { compileValidator } from './validation.js';
+
+const RESPONSE_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+/**
+ * Assembles the API from its dependencies. The caller creates and closes them, and calls `listen`
+ * or `inject`; plugins load then, so the caller can still add hooks of its own.
+ */
+export function buildApp({
+  settings,
+  database,
+  keyring,
+  mailer,
+  storage,
+  appLinkBase = 'familylegacyvault://',
+  logStream,
+  logger = createLogger({ level: settings.logLevel, stream: logStream }),
+}) {
+  const app = Fastify({
+    loggerInstance: logger,
+    // The error handler logs refusals and failures. Successful reads leave no trace in the log.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    frameworkErrors: sendError,
+  });
+
+  app.decorate('settings', settings);
+  app.decorate('database', database);
+  app.decorate('keyring', keyring);
+  app.decorate('mailer', mailer);
+  app.decorate('storage', storage);
+  app.setValidatorCompiler(compileValidator);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers(RESPONSE_HEADERS);
+    done();
+  });
+
+  app.register(errorHandler);
+  app.register(jsonBody);
+  app.register(openapi);
+  app.register(authentication);
+
+  app.register(healthRoutes);
+  app.register(linkRoutes, { appLinkBase });
+
+  return app;
+}
