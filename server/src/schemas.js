@@ -1,5 +1,5 @@
 import Type from 'typebox';
-import { ERROR_CODES, } from './errors.js';
+import { ERROR_CODES } from './errors.js';
 import { SECTIONS } from './constants.js';
 
 // The `x-` keywords normalize a value before it is checked; see validation.js.
