@@ -1,4 +1,5 @@
 import { createFakeAppState } from './fake-app-state';
+import { createFakeAudio } from './fake-audio';
 import { createFakeBiometrics } from './fake-biometrics';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { createFakeCrypto } from './fake-crypto';
@@ -17,6 +18,7 @@ export function createFakeAdapters() {
   return {
     network,
     files,
+    audio: createFakeAudio({ files }),
     pickers: createFakePickers({ files }),
     scanner: createFakeScanner({ files }),
     PdfViewer: createFakePdfViewer({ files }),
