@@ -1,7 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
-import { listAccessRequests } from '../services/access-requests';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import {
+  createAccessRequest,
+  listAccessRequests,
+  updateAccessRequest,
+} from '../services/access-requests';
+import { upsertCachedRecord } from '../store/cache-updates';
 import { queryKeys } from '../store/query-keys';
-import { useApiClient } from './use-runtime';
+import { useApiClient, useRuntime } from './use-runtime';
 
 export function getAccessRequestsQuery(apiClient, vaultId) {
   return {
@@ -12,4 +17,32 @@ export function getAccessRequestsQuery(apiClient, vaultId) {
 
 export function useAccessRequests(vaultId) {
   return useQuery(getAccessRequestsQuery(useApiClient(), vaultId));
+}
+
+/** `sendRequest(apiClient, variables)` resolves with the access request as it now is. */
+function useAccessRequestMutation(sendRequest) {
+  const { apiClient, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(apiClient, variables),
+    onSuccess: (request) =>
+      upsertCachedRecord(queryClient, queryKeys.accessRequests(request.vaultId), request),
+    // A request decides which sections and messages are readable, and a refusal means that
+    // someone else changed it first, so every list is stale after either result.
+    onSettled() {
+      queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useCreateAccessRequest(vaultId) {
+  return useAccessRequestMutation((apiClient, reason) =>
+    createAccessRequest(apiClient, vaultId, reason),
+  );
+}
+
+/** @param {'approve'|'deny'|'confirm'|'cancel'} action */
+export function useUpdateAccessRequest(action) {
+  return useAccessRequestMutation((apiClient, requestId) =>
+    updateAccessRequest(apiClient, requestId, action),
+  );
 }
