@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/use-theme';
+import { spacing } from '../../theme';
+import { getErrorMessage } from '../../utils/error-message';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Screen } from './Screen';
+import { screenContentStyles } from './screen-content-styles';
+
+// Leaves room for the error under the focused field.
+const FIELD_CLEARANCE = 48;
+
+/**
+ * A Screen whose submit button, and the `error` of the last save, stay above the keyboard.
+ * Without `onSubmit` it has no footer.
+ */
+export function FormScreen({
+  onSubmit,
+  submitLabel,
+  submitIcon,
+  submitVariant,
+  isSubmitting,
+  isSubmitDisabled,
+  isDraftRestored = false,
+  error,
+  children,
+  ...screenProps
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen isModal offlineMessage={t('common.offline.form')} {...screenProps}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[screenContentStyles.content, styles.content]}
+      >
+        {isDraftRestored && (
+          <Notice isAlert icon="time-outline" message={t('common.form.draftRestored')} />
+        )}
+        {children}
+      </KeyboardAwareScrollView>
+      {onSubmit && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor: colors.page }]}
+          >
+            {error && <Notice color="danger" message={getErrorMessage(t, error)} />}
+            <Button
+              label={submitLabel ?? t('common.save')}
+              icon={submitIcon}
+              variant={submitVariant}
+              isLoading={isSubmitting}
+              isDisabled={isSubmitDisabled}
+              onPress={onSubmit}
+            />
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter },
+  footer: { gap: spacing.small, paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap },
+});

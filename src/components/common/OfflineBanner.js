@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsLargeText } from '../../hooks/use-font-scale';
+import { useIsOnline } from '../../hooks/use-is-online';
+import { useTheme } from '../../hooks/use-theme';
+import { radius, spacing } from '../../theme';
+import { formatDateTime } from '../../utils/format';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** `savedAt` is when the content on screen was fetched. Renders nothing while online. */
+export function OfflineBanner({ savedAt, message }) {
+  const { t } = useTranslation();
+  const { tints } = useTheme();
+  const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
+  useAnnouncement(isOnline ? null : t('common.offline.title'));
+
+  if (isOnline) {
+    return null;
+  }
+  const savedMessage = savedAt
+    ? t('common.offline.savedAt', { dateTime: formatDateTime(t, savedAt) })
+    : t('common.offline.saved');
+  return (
+    <View accessible role="status" style={[styles.banner, { backgroundColor: tints.warning }]}>
+      <Icon name="cloud-offline-outline" color="warning" />
+      <AppText variant="supporting" color="text" style={styles.text}>
+        <AppText variant="label">{t('common.offline.title')}</AppText>
+        {!isLargeText && ` · ${message ?? savedMessage}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: spacing.gutter,
+    marginVertical: spacing.tiny,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius.sectionCard,
+  },
+  text: { flex: 1 },
+});
