@@ -24,7 +24,7 @@ export function ListScreen({
   ...screenProps
 }) {
   return (
-    <Screen savedAt={query.dataUpdatedAt} {...screenProps}>
+    <Screen {...screenProps}>
       <FlatList
         data={items}
         renderItem={renderItem}

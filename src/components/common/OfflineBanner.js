@@ -2,18 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsLargeText } from '../../hooks/use-font-scale';
-import { useIsOnline } from '../../hooks/use-is-online';
+import { useIsOnline, useLastUpdatedAt } from '../../hooks/use-connection';
 import { useTheme } from '../../hooks/use-theme';
 import { radius, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-/** `savedAt` is when the content on screen was fetched. Renders nothing while online. */
-export function OfflineBanner({ savedAt, message }) {
+/** `message` replaces the time of the last update. Renders nothing while online. */
+export function OfflineBanner({ message }) {
   const { t } = useTranslation();
   const { tints } = useTheme();
   const isOnline = useIsOnline();
+  const savedAt = useLastUpdatedAt();
   const isLargeText = useIsLargeText();
   useAnnouncement(isOnline ? null : t('common.offline.title'));
 

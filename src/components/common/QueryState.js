@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/use-is-online';
+import { useIsConnected } from '../../hooks/use-connection';
 import { useRefresh } from '../../hooks/use-refresh';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -8,13 +8,13 @@ import { ListSkeleton } from './ListSkeleton';
 /** Renders `children` once `query` has data; cached data is shown even if a refetch failed. */
 export function QueryState({ query, children = null }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
   const { isRefreshing, refresh } = useRefresh();
 
   if (query.data !== undefined || !(query.isPending || query.error)) {
     return children;
   }
-  if (!isOnline) {
+  if (!isConnected) {
     return (
       <EmptyState
         icon="cloud-offline-outline"

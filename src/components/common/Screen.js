@@ -23,7 +23,6 @@ export function Screen({
   ),
   hasOfflineBanner = true,
   offlineMessage,
-  savedAt,
   footer,
   floatingButton,
   children,
@@ -40,7 +39,7 @@ export function Screen({
   return (
     <View style={[styles.fill, safeAreaStyle, { backgroundColor: colors.page }]}>
       {header}
-      {hasOfflineBanner && <OfflineBanner savedAt={savedAt} message={offlineMessage} />}
+      {hasOfflineBanner && <OfflineBanner message={offlineMessage} />}
       <View style={styles.fill}>
         {children}
         {floatingButton}
