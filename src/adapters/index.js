@@ -6,10 +6,14 @@ import { createCrashReporter } from './crash-reporter';
 import { crypto } from './crypto';
 import { device } from './device';
 import { display } from './display';
+import { files } from './files';
 import { haptics } from './haptics';
 import { keyValueStorage } from './key-value-storage';
 import { linking } from './linking';
 import { network } from './network';
+import { createPdfViewer } from './pdf-viewer/create-pdf-viewer';
+import { pickers } from './pickers';
+import { scanner } from './scanner';
 import { screenPrivacy } from './screen-privacy';
 import { secureStorage } from './secure-storage';
 
@@ -24,10 +28,14 @@ export function createDeviceAdapters({ sentryDsn } = {}) {
     crypto,
     device,
     display,
+    files,
     haptics,
     keyValueStorage,
     linking,
     network,
+    PdfViewer: createPdfViewer(files),
+    pickers,
+    scanner,
     screenPrivacy,
     secureStorage,
   };

@@ -3,8 +3,9 @@ const EXTENSION_PATTERN = /\.[a-z][a-z0-9]{1,4}$/i;
 const RESERVED_CHARACTER_PATTERN = /[\u0000-\u001f<>:"/\\|?*]/g;
 // At 4 bytes a code point this stays below the 255-byte limit of common file systems.
 const MAX_BASE_NAME_LENGTH = 60;
+const LONG_EXTENSIONS = { jpg: 'jpeg', tif: 'tiff' };
 
-export function splitFileName(fileName) {
+function splitFileName(fileName) {
   const suffix = EXTENSION_PATTERN.exec(fileName)?.[0] ?? '';
   return { baseName: fileName.slice(0, fileName.length - suffix.length), suffix };
 }
@@ -12,7 +13,9 @@ export function splitFileName(fileName) {
 /** Returns a name that any file system accepts and that ends in `extension`. */
 export function getSafeFileName(fileName, extension) {
   const { baseName, suffix } = splitFileName(fileName);
-  const hasExtension = suffix.toLowerCase().replace('jpeg', 'jpg') === `.${extension}`;
+  const hasExtension = [extension, LONG_EXTENSIONS[extension]].includes(
+    suffix.slice(1).toLowerCase(),
+  );
   const cleanName = (hasExtension ? baseName : fileName)
     .replace(RESERVED_CHARACTER_PATTERN, '-')
     .replace(/^[.\s]+/, '');

@@ -3,9 +3,13 @@ import { audio } from '../../../src/adapters/audio';
 import { clipboard } from '../../../src/adapters/clipboard';
 import { crypto } from '../../../src/adapters/crypto';
 import { linking } from '../../../src/adapters/linking';
+import { createPdfViewer } from '../../../src/adapters/pdf-viewer/create-pdf-viewer';
+import { scanner } from '../../../src/adapters/scanner';
 import { browserBiometrics } from './browser-biometrics';
 import { createBrowserDisplay } from './browser-display';
+import { browserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
+import { browserPickers } from './browser-pickers';
 import { createBrowserStorage } from './browser-storage';
 
 async function doNothing() {}
@@ -17,14 +21,18 @@ export function createBrowserAdapters() {
     audio,
     clipboard,
     crypto,
+    scanner,
     biometrics: browserBiometrics,
     crashReporter: { captureError: (error) => console.error(error), addFailedCall: doNothing },
     device: { name: 'Browser preview' },
     display: createBrowserDisplay(),
+    files: browserFiles,
     haptics: { notifySelection: doNothing, notifySuccess: doNothing, notifyError: doNothing },
     keyValueStorage: createBrowserStorage('key-value/'),
     linking: { ...linking, openSettings: doNothing },
     network: browserNetwork,
+    PdfViewer: createPdfViewer(browserFiles),
+    pickers: browserPickers,
     screenPrivacy: { enable: doNothing, disable: doNothing },
     secureStorage: createBrowserStorage('secure/'),
   };

@@ -36,7 +36,14 @@ function replaceCanvas(container, ...canvases) {
 }
 
 /** Holds a canvas only while the page is near the viewport, which bounds memory. */
-export function PdfPage({ pdfDocument, pageNumber, defaultAspectRatio, zoom, scrollerRef, onError }) {
+export function PdfPage({
+  pdfDocument,
+  pageNumber,
+  defaultAspectRatio,
+  zoom,
+  scrollerRef,
+  onError,
+}) {
   const containerRef = useRef(null);
   const [aspectRatio, setAspectRatio] = useState(defaultAspectRatio);
   const isNearViewport = useIsNearViewport(containerRef, scrollerRef);

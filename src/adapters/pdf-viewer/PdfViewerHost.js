@@ -11,7 +11,11 @@ const RESOURCE_MODULES = {
   'FoxitSymbol.pfb': require('pdfjs-dist/standard_fonts/FoxitSymbol.pfb'),
 };
 
-const WEB_VIEW_PROPS = { style: { flex: 1 }, bounces: false, contentInsetAdjustmentBehavior: 'never' };
+const WEB_VIEW_PROPS = {
+  style: { flex: 1 },
+  bounces: false,
+  contentInsetAdjustmentBehavior: 'never',
+};
 
 /** The native side of the viewer. The WebView bridge carries only JSON, so bytes go as base64. */
 export function PdfViewerHost({ files, uri, ...props }) {

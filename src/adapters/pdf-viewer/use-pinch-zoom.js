@@ -2,7 +2,10 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { clampZoom, getCenteredOffset } from '../../utils/zoom';
 
 function getTouchDistance({ touches }) {
-  return Math.hypot(touches[0].clientX - touches[1].clientX, touches[0].clientY - touches[1].clientY);
+  return Math.hypot(
+    touches[0].clientX - touches[1].clientX,
+    touches[0].clientY - touches[1].clientY,
+  );
 }
 
 /**
