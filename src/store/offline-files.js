@@ -29,12 +29,12 @@ export function selectOfflineStatus(state, document) {
  * expires: only a list from the server that no longer holds its document removes it.
  */
 export function createOfflineFiles(dependencies) {
-  const { adapters, queryClient, accountStorage } = dependencies;
+  const { adapters, queryClient, sessionStore, accountStorage } = dependencies;
   const { files, crashReporter } = adapters;
   const store = createStore(() => INITIAL_STATE);
   const savedFiles = createEncryptedFiles(dependencies, 'offline.');
   let runners = [];
-  let unsubscribe = null;
+  let subscriptions = [];
 
   const getStatus = (document) => selectOfflineStatus(store.getState(), document);
   const getDocuments = (vaultId) => queryClient.getQueryData(queryKeys.documents(vaultId));
@@ -97,6 +97,7 @@ export function createOfflineFiles(dependencies) {
   }
 
   async function savePendingDocuments(signal) {
+    if (!sessionStore.getState().token) return;
     store.setState({ failedNames: [] });
     for (let item = findPendingDocument(); item && !signal.aborted; item = findPendingDocument()) {
       const name = getFileName(item);
@@ -123,15 +124,18 @@ export function createOfflineFiles(dependencies) {
       runners = [removeObsoleteFiles, savePendingDocuments].map((task) =>
         createSerialRunner(task, crashReporter.captureError),
       );
-      unsubscribe = subscribeToQueryData(queryClient, ({ queryKey }) => {
-        if (queryKey[0] === 'vaults' || queryKey[2] === 'documents') requestSync();
-      });
+      subscriptions = [
+        sessionStore.subscribe(requestSync),
+        subscribeToQueryData(queryClient, ({ queryKey }) => {
+          if (queryKey[0] === 'vaults' || queryKey[2] === 'documents') requestSync();
+        }),
+      ];
       requestSync();
     },
 
     /** Resolves when nothing more is written, after which the account's files can be erased. */
     async stop() {
-      unsubscribe?.();
+      subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
       const lastRuns = runners.map((runner) => runner.stop());
       runners = [];
       store.setState(INITIAL_STATE);

@@ -24,7 +24,7 @@ function getListKey({ kind, fields }) {
  * Every attempt sends the same `fields.id`, for which the server stores one record.
  */
 export function createUploadQueue(dependencies) {
-  const { adapters, queryClient, accountStorage } = dependencies;
+  const { adapters, queryClient, sessionStore, accountStorage } = dependencies;
   const { files, crashReporter } = adapters;
   const store = createStore(() => ({ uploads: [] }));
   const queuedFiles = createEncryptedFiles(dependencies, 'upload.');
@@ -87,7 +87,7 @@ export function createUploadQueue(dependencies) {
 
   async function sendNextUpload(stopSignal) {
     const upload = getUploads().find(({ status }) => status === 'queued');
-    if (!upload || !isConnected) return;
+    if (!upload || !isConnected || !sessionStore.getState().token) return;
     await sendUpload(upload, stopSignal);
     runner?.request();
   }
@@ -145,6 +145,7 @@ export function createUploadQueue(dependencies) {
       runner = createSerialRunner(sendNextUpload, crashReporter.captureError);
       subscriptions = [
         subscribeToQueryData(queryClient, removeObsoleteUploads),
+        sessionStore.subscribe(runner.request),
         adapters.network.subscribe(handleConnectionChange),
         adapters.appState.subscribe((state) => state === 'active' && resumeUploads()),
       ];
