@@ -1,5 +1,7 @@
 import Fastify, { LogController } from 'fastify';
 import { createLogger } from './logger.js';
+import { createFileStore } from './modules/files/file-store.js';
+import fileTransferRoutes from './modules/files/index.js';
 import healthRoutes from './modules/health/routes.js';
 import linkRoutes from './modules/links/routes.js';
 import authentication from './plugins/authentication.js';
@@ -8,6 +10,8 @@ import jsonBody from './plugins/json-body.js';
 import openapi from './plugins/openapi.js';
 import { compileValidator } from './validation.js';
 
+// Ends a stalled transfer. A slow one has no deadline.
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 const RESPONSE_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
 /**
@@ -28,16 +32,18 @@ export function buildApp({
     loggerInstance: logger,
     // The error handler logs refusals and failures. Successful reads leave no trace in the log.
     logController: new LogController({ disableRequestLogging: true }),
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: settings.trustProxy,
     frameworkErrors: sendError,
+    // A compiler set with setValidatorCompiler is lost in each plugin that calls addSchema.
+    schemaController: { compilersFactory: { buildValidator: () => compileValidator } },
   });
 
   app.decorate('settings', settings);
   app.decorate('database', database);
   app.decorate('keyring', keyring);
   app.decorate('mailer', mailer);
-  app.decorate('storage', storage);
-  app.setValidatorCompiler(compileValidator);
+  app.decorate('fileStore', createFileStore({ storage, database, logger }));
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(RESPONSE_HEADERS);
     done();
@@ -50,6 +56,7 @@ export function buildApp({
 
   app.register(healthRoutes);
   app.register(linkRoutes, { appLinkBase });
+  app.register(fileTransferRoutes);
 
   return app;
 }

@@ -2,7 +2,7 @@ import { constants } from 'node:fs';
 import { access, mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { ObjectNotFoundError } from './storage-errors.js';
+import { ObjectNotFoundError } from '../modules/files/storage-errors.js';
 
 /** @returns {Promise<import('./storage.js').Storage>} */
 export async function createDirectoryStorage(directory) {

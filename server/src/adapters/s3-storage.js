@@ -9,7 +9,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { Client } from 'minio';
 
-import { ObjectNotFoundError } from './storage-errors.js';
+import { ObjectNotFoundError } from '../modules/files/storage-errors.js';
 
 const SIGNATURE_LIFETIME_SECONDS = 600;
 const IDLE_TIMEOUT_MS = 60_000;

@@ -1,6 +1,14 @@
+import { createFileStore } from '../modules/files/file-store.js';
+
 /**
  * Every background task. `schedule` is a cron expression in UTC; a task without one runs when a
  * job is added for it. Payloads are stored unencrypted, so they hold only ids.
  * @type {{name: string, schedule?: string, run: (dependencies: object, payload: object) => Promise<void>}[]}
  */
-export const TASKS = [];
+export const TASKS = [
+  {
+    name: 'delete_queued_files',
+    schedule: '* * * * *',
+    run: (dependencies) => createFileStore(dependencies).deleteQueuedFiles(),
+  },
+];

@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { describe, test } from 'node:test';
 
-import { ObjectNotFoundError } from '../../src/adapters/storage-errors.js';
+import { ObjectNotFoundError } from '../../src/modules/files/storage-errors.js';
 import { createStorage } from '../../src/adapters/storage.js';
 import { createMemoryStorage } from '../support/memory-storage.js';
 import { createTemporaryBucket, createTemporaryDirectory } from '../support/temporary-storage.js';

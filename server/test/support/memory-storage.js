@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { ObjectNotFoundError } from '../../src/adapters/storage-errors.js';
+import { ObjectNotFoundError } from '../../src/modules/files/storage-errors.js';
 
 /** @returns {import('../../src/adapters/storage.js').Storage} */
 export function createMemoryStorage() {

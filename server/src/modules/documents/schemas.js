@@ -1,0 +1,56 @@
+import Type from 'typebox';
+import { MAX_LENGTH } from '../../constants.js';
+import {
+  CalendarDate,
+  Enum,
+  IsDamaged,
+  Nullable,
+  OptionalText,
+  RequiredText,
+  Timestamp,
+  Uuid,
+  Version,
+} from '../../schemas.js';
+import { FilePart } from '../files/schemas.js';
+
+// What phone and desktop file systems allow, so that no picked file is refused for its name.
+const MAX_FILE_NAME_LENGTH = 255;
+
+const Category = Enum(['will', 'power_of_attorney', 'health_care_directive', 'trust', 'other']);
+
+const editableFields = {
+  category: Category,
+  fileName: RequiredText(MAX_FILE_NAME_LENGTH),
+  signedOn: Type.Optional(Nullable(CalendarDate, { default: null, 'x-empty-as-null': true })),
+  originalLocation: OptionalText(MAX_LENGTH.location),
+};
+
+export const DocumentUpload = Type.Object({
+  id: Uuid,
+  vaultId: Uuid,
+  ...editableFields,
+  file: FilePart,
+});
+
+export const DocumentUpdate = Type.Object({ ...editableFields, version: Version });
+
+export const Document = Type.Object(
+  {
+    id: Uuid,
+    vaultId: Uuid,
+    category: Category,
+    fileName: Type.String(),
+    mimeType: Type.String(),
+    sizeBytes: Type.Integer(),
+    storageKey: Uuid,
+    status: Enum(['stored']),
+    signedOn: Nullable(CalendarDate),
+    originalLocation: Nullable(Type.String()),
+    previewMimeType: Nullable(Type.String()),
+    version: Version,
+    createdAt: Timestamp,
+    updatedAt: Timestamp,
+    isDamaged: IsDamaged,
+  },
+  { $id: 'Document' },
+);
