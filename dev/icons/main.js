@@ -1,8 +1,8 @@
 // Draws the app icon, the Android adaptive icon layers and the splash image into assets/.
-const path = require('node:path');
-const { launchBrowser } = require('../../test/browser/support/launch-browser');
+import path from 'node:path';
+import { launchBrowser } from '../../test/browser/support/launch-browser.js';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets');
+const OUTPUT_DIRECTORY = 'assets';
 
 // All shapes use a 1024 by 1024 view box.
 const SHIELD_PATH =
@@ -58,4 +58,4 @@ async function drawImages() {
   await browser.close();
 }
 
-drawImages();
+await drawImages();

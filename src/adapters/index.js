@@ -4,6 +4,7 @@ import { biometrics } from './biometrics';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crash-reporter';
 import { crypto } from './crypto';
+import { DatePicker } from './DatePicker';
 import { device } from './device';
 import { display } from './display';
 import { files } from './files';
@@ -26,6 +27,7 @@ export function createDeviceAdapters({ sentryDsn } = {}) {
     biometrics,
     clipboard,
     crypto,
+    DatePicker,
     device,
     display,
     files,

@@ -11,6 +11,7 @@ import { browserFiles } from './browser-files';
 import { browserNetwork } from './browser-network';
 import { browserPickers } from './browser-pickers';
 import { createBrowserStorage } from './browser-storage';
+import { BrowserDatePicker } from './BrowserDatePicker';
 
 async function doNothing() {}
 
@@ -24,6 +25,7 @@ export function createBrowserAdapters() {
     scanner,
     biometrics: browserBiometrics,
     crashReporter: { captureError: (error) => console.error(error), addFailedCall: doNothing },
+    DatePicker: BrowserDatePicker,
     device: { name: 'Browser preview' },
     display: createBrowserDisplay(),
     files: browserFiles,

@@ -1,6 +1,6 @@
-const fs = require('node:fs');
-const path = require('node:path');
-const { chromium } = require('playwright-core');
+import fs from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_EXECUTABLE_PATHS = [
@@ -20,11 +20,9 @@ function findChromium() {
 }
 
 /** Launches the installed Chromium with a synthetic microphone. */
-function launchBrowser() {
+export function launchBrowser() {
   return chromium.launch({
     executablePath: findChromium(),
     args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
   });
 }
-
-module.exports = { launchBrowser };
