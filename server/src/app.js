@@ -2,12 +2,14 @@ import Fastify, { LogController } from 'fastify';
 import { createLogger } from './logger.js';
 import { createFileStore } from './modules/files/file-store.js';
 import fileTransferRoutes from './modules/files/index.js';
+import accountsModule from './modules/accounts/index.js';
 import healthRoutes from './modules/health/routes.js';
 import linkRoutes from './modules/links/routes.js';
 import authentication from './plugins/authentication.js';
 import errorHandler, { sendError } from './plugins/error-handler.js';
 import jsonBody from './plugins/json-body.js';
 import openapi from './plugins/openapi.js';
+import rateLimit from './plugins/rate-limit.js';
 import { compileValidator } from './validation.js';
 
 // Ends a stalled transfer. A slow one has no deadline.
@@ -53,7 +55,9 @@ export function buildApp({
   app.register(jsonBody);
   app.register(openapi);
   app.register(authentication);
+  app.register(rateLimit);
 
+  app.register(accountsModule);
   app.register(healthRoutes);
   app.register(linkRoutes, { appLinkBase });
   app.register(fileTransferRoutes);

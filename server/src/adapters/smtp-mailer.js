@@ -32,7 +32,10 @@ export function createSmtpMailer({ smtpUrl, from }) {
       await transport.sendMail({ from, to: { name: '', address: to }, subject, text, html });
     } catch (error) {
       const reason = isRecipientRejection(error) ? 'recipient_rejected' : 'server_unreachable';
-      throw new MailError(reason, `code ${error.code}, SMTP status ${error.responseCode ?? 'none'}`);
+      throw new MailError(
+        reason,
+        `code ${error.code}, SMTP status ${error.responseCode ?? 'none'}`,
+      );
     }
   }
 

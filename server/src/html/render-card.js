@@ -26,12 +26,26 @@ const STYLES = {
 
 const DARK_THEME = html`<style>
   @media (prefers-color-scheme: dark) {
-    .page { background: #121316 !important; }
-    .card { background: #1c1e22 !important; }
-    .paragraph { color: #f0f1f2 !important; }
-    .code { background: #3a333b !important; color: #d9a0bf !important; }
-    .button { background: #d9a0bf !important; color: #1a1a1a !important; }
-    .footnote { color: #b0b5bb !important; }
+    .page {
+      background: #121316 !important;
+    }
+    .card {
+      background: #1c1e22 !important;
+    }
+    .paragraph {
+      color: #f0f1f2 !important;
+    }
+    .code {
+      background: #3a333b !important;
+      color: #d9a0bf !important;
+    }
+    .button {
+      background: #d9a0bf !important;
+      color: #1a1a1a !important;
+    }
+    .footnote {
+      color: #b0b5bb !important;
+    }
   }
 </style>`;
 

@@ -1,5 +1,5 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import { parseCronItems, run } from 'graphile-worker';
+import { unwrapQueryError } from '../db/database-errors.js';
 import { TASKS } from './tasks.js';
 import { createWorkerLogger } from './worker-logger.js';
 
@@ -11,7 +11,7 @@ async function runTask(task, dependencies, payload) {
     await task.run(dependencies, payload);
   } catch (error) {
     // The worker logs and stores the message, and Drizzle's contains the query parameters.
-    throw error instanceof DrizzleQueryError ? error.cause : error;
+    throw unwrapQueryError(error);
   }
 }
 

@@ -1,4 +1,6 @@
 import { createFileStore } from '../modules/files/file-store.js';
+import { deleteExpiredRows } from './delete-expired-rows.js';
+import { sendReviewReminders } from './send-review-reminders.js';
 
 /**
  * Every background task. `schedule` is a cron expression in UTC; a task without one runs when a
@@ -11,4 +13,6 @@ export const TASKS = [
     schedule: '* * * * *',
     run: (dependencies) => createFileStore(dependencies).deleteQueuedFiles(),
   },
+  { name: 'delete_expired_rows', schedule: '17 * * * *', run: deleteExpiredRows },
+  { name: 'send_review_reminders', schedule: '0 15 * * *', run: sendReviewReminders },
 ];

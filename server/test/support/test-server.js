@@ -6,7 +6,7 @@ import { createKeyring } from '../../src/crypto/keyring.js';
 import { generateToken, hashToken } from '../../src/crypto/tokens.js';
 import { createDatabase } from '../../src/db/database.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
-import { sessions, users } from '../../src/db/schema/accounts.js';
+import { credentials, sessions, users } from '../../src/db/schema/accounts.js';
 import { createLogger } from '../../src/logger.js';
 import { createVault } from '../../src/modules/vaults/vault-lifecycle.js';
 import { loadSettings } from '../../src/settings.js';
@@ -60,6 +60,7 @@ async function createUser(app, { email = generateEmail(), displayLabel = 'Margar
   const tokenHash = hashToken(token);
   const { id, vaultId } = await app.database.ownerDb.transaction(async (tx) => {
     const [user] = await tx.insert(users).values({ email, displayLabel }).returning();
+    await tx.insert(credentials).values({ userId: user.id });
     await tx.insert(sessions).values({ userId: user.id, tokenHash, deviceName: 'Test phone' });
     return { id: user.id, vaultId: await createVault(tx, app.keyring, user.id) };
   });

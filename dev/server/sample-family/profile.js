@@ -1,0 +1,88 @@
+export const PROFILE = {
+  legalName: 'Margaret Ellen Whitfield',
+  dateOfBirth: '1954-03-09',
+  idLocations:
+    'Passport, birth certificate and Social Security card: safe in the study.\n' +
+    'Driver’s license and Medicare card: my wallet.',
+  allergies: 'Penicillin',
+  medications: 'Warfarin 5 mg, evenings',
+  conditions: 'Atrial fibrillation. Left hip replaced in 2021.',
+};
+
+export const CONTACTS = [
+  {
+    section: 'profile',
+    kind: 'emergency',
+    name: 'Anna Whitfield',
+    relation: 'Daughter',
+    phone: '(555) 010-2231',
+    email: 'anna@example.test',
+    notes: 'Lives ten minutes away and has a house key.',
+  },
+  {
+    section: 'profile',
+    kind: 'emergency',
+    name: 'Joan Castellano',
+    relation: 'Neighbor',
+    phone: '(555) 010-8120',
+    notes: 'The yellow house next door. Home most days.',
+  },
+  {
+    section: 'family',
+    kind: 'spouse',
+    name: 'Robert Whitfield',
+    relation: 'Husband, died in 2019',
+    notes: 'Copies of his death certificate are in the safe. The pension office will ask for one.',
+  },
+  {
+    section: 'family',
+    kind: 'child',
+    name: 'Anna Whitfield',
+    relation: 'Daughter',
+    phone: '(555) 010-2231',
+    email: 'anna@example.test',
+  },
+  {
+    section: 'family',
+    kind: 'child',
+    name: 'David Whitfield',
+    relation: 'Son',
+    phone: '+44 20 7946 0000',
+    email: 'david@example.test',
+    notes: 'In London, five hours ahead.',
+  },
+  {
+    section: 'family',
+    kind: 'beneficiary',
+    name: 'Sam Whitfield',
+    relation: 'Grandson',
+    phone: '(555) 010-6654',
+    email: 'sam@example.test',
+    notes: 'The college fund is for him, and so is his grandfather’s watch.',
+  },
+  {
+    section: 'if_something_happens',
+    kind: 'call_list',
+    name: 'Ruth Okafor',
+    relation: 'Sister',
+    phone: '(555) 010-3390',
+    notes: 'Call Ruth first. She will tell the cousins.',
+  },
+  {
+    section: 'if_something_happens',
+    kind: 'doctor',
+    name: 'Dr. Lena Marsh',
+    relation: 'Family doctor',
+    phone: '(555) 010-7702',
+    notes: 'Bayview Family Practice. She has a copy of my directive.',
+  },
+  {
+    section: 'if_something_happens',
+    kind: 'attorney',
+    name: 'Thomas Reyes',
+    relation: 'Estate attorney',
+    phone: '(555) 010-5518 ext. 12',
+    email: 'attorney@example.test',
+    notes: 'Drew up the will and the trust.',
+  },
+];
