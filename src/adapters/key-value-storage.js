@@ -7,7 +7,7 @@ export const keyValueStorage = {
   removeItem: (key) => AsyncStorage.removeItem(key),
   getAllKeys: () => AsyncStorage.getAllKeys(),
   async multiRemove(keys) {
-    // AsyncStorage rejects an empty list.
+    // Android's implementation rejects an empty list.
     if (keys.length > 0) {
       await AsyncStorage.multiRemove(keys);
     }
