@@ -1,10 +1,20 @@
 import Fastify, { LogController } from 'fastify';
 import { createLogger } from './logger.js';
+import accessRequestRoutes from './modules/access-requests/routes.js';
+import accountsModule from './modules/accounts/index.js';
+import activityRoutes from './modules/activity/routes.js';
+import contactRoutes from './modules/contacts/routes.js';
+import entryRoutes from './modules/entries/routes.js';
 import { createFileStore } from './modules/files/file-store.js';
 import fileTransferRoutes from './modules/files/index.js';
-import accountsModule from './modules/accounts/index.js';
 import healthRoutes from './modules/health/routes.js';
+import invitationRoutes from './modules/invitations/routes.js';
 import linkRoutes from './modules/links/routes.js';
+import messageRoutes from './modules/messages/routes.js';
+import { Message } from './modules/messages/schemas.js';
+import profileRoutes from './modules/profile/routes.js';
+import shareRoutes from './modules/shares/routes.js';
+import vaultRoutes from './modules/vaults/routes.js';
 import authentication from './plugins/authentication.js';
 import errorHandler, { sendError } from './plugins/error-handler.js';
 import jsonBody from './plugins/json-body.js';
@@ -46,6 +56,8 @@ export function buildApp({
   app.decorate('keyring', keyring);
   app.decorate('mailer', mailer);
   app.decorate('fileStore', createFileStore({ storage, database, logger }));
+  // Letters and recordings are created by different plugins, which both return a Message.
+  app.addSchema(Message);
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(RESPONSE_HEADERS);
     done();
@@ -61,6 +73,15 @@ export function buildApp({
   app.register(healthRoutes);
   app.register(linkRoutes, { appLinkBase });
   app.register(fileTransferRoutes);
+  app.register(vaultRoutes);
+  app.register(profileRoutes);
+  app.register(entryRoutes);
+  app.register(contactRoutes);
+  app.register(messageRoutes);
+  app.register(shareRoutes);
+  app.register(invitationRoutes);
+  app.register(activityRoutes);
+  app.register(accessRequestRoutes);
 
   return app;
 }

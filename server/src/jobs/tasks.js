@@ -1,6 +1,7 @@
 import { createFileStore } from '../modules/files/file-store.js';
 import { deleteExpiredRows } from './delete-expired-rows.js';
 import { sendReviewReminders } from './send-review-reminders.js';
+import { VAULT_TASKS } from './vault-tasks.js';
 
 /**
  * Every background task. `schedule` is a cron expression in UTC; a task without one runs when a
@@ -8,6 +9,7 @@ import { sendReviewReminders } from './send-review-reminders.js';
  * @type {{name: string, schedule?: string, run: (dependencies: object, payload: object) => Promise<void>}[]}
  */
 export const TASKS = [
+  ...VAULT_TASKS,
   {
     name: 'delete_queued_files',
     schedule: '* * * * *',
