@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import {
   renderAppPage,
   renderIncompleteLinkPage,
@@ -8,6 +9,10 @@ import {
 const PAGE_OPTIONS = { config: { isPublic: true }, schema: { hide: true } };
 const CODE_PATTERN = /^\d{8}$/;
 const TOKEN_PATTERN = /^[\w-]{16,128}$/;
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: { defaultSrc: "'none'", styleSrc: "'unsafe-inline'", frameAncestors: "'none'" },
+};
 
 function sendPage(reply, statusCode, page) {
   return reply.code(statusCode).type('text/html; charset=utf-8').send(page);
@@ -15,6 +20,7 @@ function sendPage(reply, statusCode, page) {
 
 /** Mail scanners load these pages before the recipient does, so none of them touches any state. */
 export default async function linkRoutes(app, { appLinkBase }) {
+  await app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   const incompleteLinkPage = renderIncompleteLinkPage({ appUrl: appLinkBase });
 
   app.get('/open/verify', PAGE_OPTIONS, async (request, reply) => {
