@@ -72,3 +72,23 @@ export function getViewableFile(document) {
   if (!document.previewMimeType) return originalFile;
   return { path: `${originalFile.path}?variant=preview`, mimeType: document.previewMimeType };
 }
+
+/** A row whose ciphertext is damaged has no name. */
+export function getDocumentName(t, document) {
+  return document.fileName || t('documents.unreadableName');
+}
+
+export function getCategoryLabel(t, category) {
+  return t([`documents.categories.${category}`, 'documents.categories.other']);
+}
+
+/** `screen` is `viewer`, `form`, `scan` or a document's id; empty `params` are left out. */
+export function getDocumentsRoute(vaultId, screen, params = {}) {
+  const definedParams = Object.fromEntries(Object.entries(params).filter(([, value]) => value));
+  return { pathname: `/vault/${vaultId}/documents/${screen}`, params: definedParams };
+}
+
+/** The name for a scan or a photo, which has none of its own. */
+export function getDefaultName(t, category) {
+  return category && category !== 'other' ? getCategoryLabel(t, category) : '';
+}

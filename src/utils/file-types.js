@@ -65,3 +65,8 @@ export function validateDocumentFile({ sizeBytes, header }) {
   if (!mimeType) throw new ApiError('file_type_unsupported');
   return mimeType;
 }
+
+/** TIFF and BMP files are shown only through the copy that the server converts. */
+export function isDisplayable(mimeType) {
+  return !['image/tiff', 'image/bmp'].includes(mimeType);
+}

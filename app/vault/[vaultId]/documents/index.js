@@ -1,0 +1,86 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingButton } from '../../../../src/components/common/FloatingButton';
+import { ListScreen } from '../../../../src/components/common/ListScreen';
+import { RowGroup } from '../../../../src/components/common/RowGroup';
+import { SwipeToDelete } from '../../../../src/components/common/SwipeToDelete';
+import { CategorySuggestions } from '../../../../src/components/documents/CategorySuggestions';
+import { DocumentRow } from '../../../../src/components/documents/DocumentRow';
+import { DocumentsEmptyState } from '../../../../src/components/documents/DocumentsEmptyState';
+import { UploadRow } from '../../../../src/components/documents/UploadRow';
+import { UploadSourceSheet } from '../../../../src/components/documents/UploadSourceSheet';
+import { useConfirmedDocumentDeletion } from '../../../../src/hooks/use-document-actions';
+import { useDocuments } from '../../../../src/hooks/use-documents';
+import { useStoredUploadToast, useUploads } from '../../../../src/hooks/use-uploads';
+import { useVault } from '../../../../src/hooks/use-vaults';
+import { getDocumentName, sortDocuments } from '../../../../src/utils/documents';
+
+/** With `?category=`, the screen starts by asking for a document of that category. */
+export default function DocumentListScreen() {
+  const { t } = useTranslation();
+  const { vaultId, category } = useLocalSearchParams();
+  const vault = useVault(vaultId);
+  const query = useDocuments(vaultId);
+  const uploads = useUploads(vaultId, 'document');
+  const deleteDocument = useConfirmedDocumentDeletion(vaultId);
+  const [sourceRequest, setSourceRequest] = useState(category ? { category } : null);
+  const documents = useMemo(() => sortDocuments(query.data ?? []), [query.data]);
+  useStoredUploadToast(uploads, documents);
+
+  const items = [
+    ...uploads.filter((upload) => !documents.some(({ id }) => id === upload.id)),
+    ...documents,
+  ];
+  const canAddToList = vault?.canEdit && items.length > 0;
+  const startUpload = (selectedCategory) => setSourceRequest({ category: selectedCategory });
+
+  function renderItem({ item }) {
+    if (item.status !== 'stored') return <UploadRow upload={item} />;
+    const onDelete = vault?.level === 'owner' ? () => deleteDocument(item) : undefined;
+    return (
+      <SwipeToDelete name={getDocumentName(t, item)} onDelete={onDelete}>
+        <RowGroup>
+          <DocumentRow document={item} />
+        </RowGroup>
+      </SwipeToDelete>
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('documents.title')}
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        emptyState={vault && <DocumentsEmptyState vault={vault} onUpload={startUpload} />}
+        listFooter={
+          vault?.canEdit &&
+          query.data && (
+            <CategorySuggestions
+              documents={items.map((item) => item.fields ?? item)}
+              onSelect={startUpload}
+            />
+          )
+        }
+        floatingButton={
+          canAddToList && (
+            <FloatingButton
+              icon="cloud-upload-outline"
+              label={t('documents.list.upload')}
+              onPress={startUpload}
+            />
+          )
+        }
+      />
+      {sourceRequest && vault?.canEdit && (
+        <UploadSourceSheet
+          vaultId={vaultId}
+          category={sourceRequest.category}
+          onClose={() => setSourceRequest(null)}
+        />
+      )}
+    </>
+  );
+}
