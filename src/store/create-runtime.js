@@ -2,10 +2,13 @@ import { createStore } from 'zustand';
 import { createApiClient } from '../services/api-client';
 import { pruneOnAccessChange } from './access-pruning';
 import { createAccountStorage } from './account-storage';
+import { createAppLock } from './app-lock';
+import { createOfflineFiles } from './offline-files';
 import { createPreferencesStore } from './preferences';
 import { createQueryClient } from './query-client';
 import { persistQueries, restoreQueries } from './query-persistence';
 import { createSessionStore } from './session';
+import { createUploadQueue } from './upload-queue';
 
 /** Builds the app's state and clients from the adapters that an entry point passes in. */
 export function createRuntime({ adapters, apiUrl }) {
@@ -22,6 +25,10 @@ export function createRuntime({ adapters, apiUrl }) {
     onFailure: handleFailedCall,
   });
   const dependencies = { adapters, apiClient, queryClient, sessionStore, accountStorage };
+  const uploadQueue = createUploadQueue(dependencies);
+  const offlineFiles = createOfflineFiles(dependencies);
+  const appLock = createAppLock({ adapters, sessionStore, preferencesStore });
+  const { captureError } = adapters.crashReporter;
   let accountSubscriptions = [];
 
   function handleFailedCall({ error, method, route, token }) {
@@ -40,31 +47,53 @@ export function createRuntime({ adapters, apiUrl }) {
       persistQueries(dependencies, user.vaultId),
       pruneOnAccessChange(dependencies),
     ];
+    await Promise.all([uploadQueue.start(), offlineFiles.start()]);
   }
 
-  function closeAccount() {
+  async function closeAccount() {
     accountSubscriptions.forEach((unsubscribe) => unsubscribe());
     accountSubscriptions = [];
+    await Promise.all([uploadQueue.stop(), offlineFiles.stop()]);
     queryClient.clear();
   }
 
   async function eraseAccount() {
-    closeAccount();
+    // The next account must not inherit a disabled lock.
     preferencesStore.setState({ isAppLockEnabled: true });
-    await accountStorage.erase();
+    await Promise.all([closeAccount(), accountStorage.erase()]);
+    await adapters.files.clearAccountFiles().catch(captureError);
   }
 
-  /** Restores the stored session and follows the network. Returns the function that stops both. */
+  async function restoreState() {
+    await Promise.all([
+      preferencesStore.persist.rehydrate(),
+      // A terminated process can leave decrypted copies behind.
+      adapters.files.clearTemporaryFiles().catch(captureError),
+    ]);
+    await appLock.lock();
+    await sessionStore.getState().restore();
+  }
+
+  /** Restores the stored session and follows the device. Returns the function that stops this. */
   function start() {
-    const unsubscribe = adapters.network.subscribe((isConnected) =>
-      connectionStore.setState({ isConnected }),
-    );
-    preferencesStore.persist.rehydrate().then(sessionStore.getState().restore);
+    const subscriptions = [
+      adapters.network.subscribe((isConnected) => connectionStore.setState({ isConnected })),
+      appLock.subscribe(),
+    ];
+    restoreState();
     return () => {
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       closeAccount();
     };
   }
 
-  return { ...dependencies, preferencesStore, connectionStore, start };
+  return {
+    ...dependencies,
+    preferencesStore,
+    connectionStore,
+    uploadQueue,
+    offlineFiles,
+    appLock,
+    start,
+  };
 }

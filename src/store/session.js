@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { createSessionStorage } from './session-storage';
 
-const SIGNED_OUT_STATE = { token: null, user: null, encryptionKey: null, isRestored: false };
+const SIGNED_OUT_STATE = { token: null, user: null, encryptionKey: null };
 
 /**
  * The signed-in account. `openAccount(session)` loads its data before any screen shows it, and
@@ -15,28 +15,31 @@ export function createSessionStore({ adapters, openAccount, eraseAccount }) {
     isReady: false,
     wasRevoked: false,
     pendingInvitationToken: null,
+    pendingChallenge: null,
 
     async restore() {
-      const [session, pendingInvitationToken] = await Promise.all([
-        storage.readSession(),
-        storage.readPendingInvitation(),
+      const [session, pendingInvitationToken, pendingChallenge] = await Promise.all([
+        storage.read('session'),
+        storage.read('pendingInvitationToken'),
+        storage.read('pendingChallenge'),
       ]);
       if (session) await openAccount(session);
-      set({ ...session, isRestored: Boolean(session), pendingInvitationToken, isReady: true });
+      set({ ...session, pendingInvitationToken, pendingChallenge, isReady: true });
     },
 
     async signIn({ token, user }) {
       // A sign-out may have been interrupted, or an earlier session may have been unreadable.
       await eraseAccount();
       const session = { token, user, encryptionKey: await adapters.crypto.generateKey() };
-      await storage.writeSession(session);
+      await storage.write('session', session);
       await openAccount(session);
       set({ ...session, wasRevoked: false });
+      await get().setPendingChallenge(null);
     },
 
     async signOut({ wasRevoked = false } = {}) {
       set({ ...SIGNED_OUT_STATE, wasRevoked });
-      await Promise.all([storage.writeSession(null), eraseAccount()]);
+      await Promise.all([storage.write('session', null), eraseAccount()]);
     },
 
     async setUser(user) {
@@ -44,12 +47,18 @@ export function createSessionStore({ adapters, openAccount, eraseAccount }) {
       // A response can arrive after its account has signed out.
       if (get().user?.id !== user.id) return;
       set({ user });
-      await storage.writeSession({ token, user, encryptionKey });
+      await storage.write('session', { token, user, encryptionKey });
     },
 
     async setPendingInvitation(pendingInvitationToken) {
       set({ pendingInvitationToken });
-      await storage.writePendingInvitation(pendingInvitationToken);
+      await storage.write('pendingInvitationToken', pendingInvitationToken);
+    },
+
+    /** `{ challengeId, email }`. It is stored because reading the mail can terminate the app. */
+    async setPendingChallenge(pendingChallenge) {
+      set({ pendingChallenge });
+      await storage.write('pendingChallenge', pendingChallenge);
     },
   }));
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-
 // The presets resolve axios to its browser build, which has no HTTP transport under Jest.
-const axios = require('axios/dist/node/axios.cjs');
+import axios from 'axios/dist/node/axios.cjs';
 
 export const API_URL = process.env.TEST_API_URL;
 export const PASSWORD = 'correct horse battery';

@@ -29,7 +29,7 @@ export async function renderApp({
   if (user) {
     const encryptionKey = await adapters.crypto.generateKey();
     const session = { token: user.token, user: user.user, encryptionKey };
-    await createSessionStorage(adapters).writeSession(session);
+    await createSessionStorage(adapters).write('session', session);
   }
 
   const runtime = createRuntime({ adapters, apiUrl });
