@@ -1,6 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { getUser, updateUser } from '../services/account';
+import { useTranslation } from 'react-i18next';
+import { deleteUser, getUser, updateUser } from '../services/account';
+import { useReauthentication } from './use-reauthentication';
 import { useRuntime } from './use-runtime';
+import { useToast } from './use-toast';
 
 /** The user lives in the session store, which screens read; this query only keeps it current. */
 export function getUserQuery({ apiClient, sessionStore }) {
@@ -21,6 +24,20 @@ export function useUpdateUser() {
     async onSuccess(user) {
       await sessionStore.getState().setUser(user);
       queryClient.invalidateQueries();
+    },
+  });
+}
+
+export function useDeleteUser() {
+  const { t } = useTranslation();
+  const { apiClient, sessionStore } = useRuntime();
+  const runWithReauthentication = useReauthentication();
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: () => runWithReauthentication(() => deleteUser(apiClient)),
+    async onSuccess() {
+      await sessionStore.getState().signOut();
+      showToast(t('settings.deleteAccount.deleted'));
     },
   });
 }

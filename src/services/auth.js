@@ -5,7 +5,7 @@ export async function signUp(apiClient, { email, password, displayLabel }) {
 }
 
 /** @returns {Promise<import('./api-types').Challenge>} */
-export async function requestEmailLink(apiClient, email) {
+export async function requestEmailLink(apiClient, { email }) {
   const response = await apiClient.post('/auth/email-link', { email });
   return response.data;
 }

@@ -136,7 +136,8 @@ export default {
     },
     wouldOpen: 'What would open to you',
     isOpen: 'Now open to you',
-    noFurtherSections: 'No extra sections open to you. Others may get sections {{owner}} chose for them.',
+    noFurtherSections:
+      'No extra sections open to you. Others may get sections {{owner}} chose for them.',
     cooldown: '{{owner}} stopped your last request. You can ask again {{date}}.',
     mailFailed:
       'We couldn’t email {{owner}}, so the request was not made and no wait has started. Please try again in a few minutes.',
@@ -147,7 +148,8 @@ export default {
     confirmed: 'Thank you. We’re sorry for your loss.',
     messagesUnconfirmed:
       'Any messages left for this time are delivered {{date}}, or sooner if a second trusted person confirms the death.',
-    messagesConfirmed: 'The death was confirmed. Any messages left for this time are delivered {{date}}.',
+    messagesConfirmed:
+      'The death was confirmed. Any messages left for this time are delivered {{date}}.',
     messagesDelivered: 'Any messages left for you have been delivered.',
     emptyTitle: 'No request is waiting',
     emptyMessage: 'If someone asks to open {{owner}}’s vault, we’ll email you and show it here.',

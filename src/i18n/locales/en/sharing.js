@@ -48,7 +48,8 @@ export default {
     level: 'What they can see',
     sections: 'Sections they can read',
     sectionsRequired: 'Pick at least one section.',
-    privacy: 'Whatever you choose, your letters and voice messages stay private until you release them.',
+    privacy:
+      'Whatever you choose, your letters and voice messages stay private until you release them.',
     send: 'Send invitation',
     save: 'Save',
     saved: 'Changes saved',

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DisplayLabelField } from '../../src/components/auth/DisplayLabelField';
+import { EmailField } from '../../src/components/auth/EmailField';
+import { PasswordField } from '../../src/components/auth/PasswordField';
+import { FormScreen } from '../../src/components/common/FormScreen';
+import { Notice } from '../../src/components/common/Notice';
+import { useSignUp } from '../../src/hooks/use-auth';
+
+export default function SignUpScreen() {
+  const { t } = useTranslation();
+  const { email = '' } = useLocalSearchParams();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { displayLabel: '', email, password: '' },
+  });
+  const signUp = useSignUp();
+  const submit = handleSubmit((fields) => signUp.mutate(fields));
+
+  return (
+    <FormScreen
+      isModal={false}
+      hasOfflineBanner={false}
+      title={t('auth.signUp.title')}
+      submitLabel={t('auth.signUp.submit')}
+      isSubmitting={signUp.isPending}
+      error={signUp.error}
+      onSubmit={submit}
+    >
+      <DisplayLabelField control={control} />
+      <EmailField control={control} hint={t('auth.signUp.emailHint')} />
+      <PasswordField isNew control={control} onSubmitEditing={submit} />
+      <Notice icon="lock-closed-outline" message={t('auth.signUp.privacy')} />
+    </FormScreen>
+  );
+}
