@@ -48,13 +48,15 @@ export async function createDirectoryStorage(directory) {
       return handle.createReadStream();
     } catch (error) {
       if (error.code !== 'ENOENT') throw error;
-      // An unmounted volume is an outage, not a lost object.
+      // A missing directory is an outage, not a lost object.
       await access(directory);
       throw new ObjectNotFoundError(key, { cause: error });
     }
   }
 
   async function deleteObject(key) {
+    // `force` would report success for an object whose volume is unavailable.
+    await access(directory);
     await rm(getObjectPath(key), { force: true });
     await syncDirectory();
   }

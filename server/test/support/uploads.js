@@ -1,6 +1,6 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { createMp4Bytes, createPdfBytes } from './sample-files.js';
+import { getBody } from './vault-fixtures.js';
 
 /** Encodes `fields`, then `content` as the part named `file`. */
 export async function encodeMultipart(fields, content) {
@@ -35,15 +35,10 @@ export async function uploadRecording(user, { content = createMp4Bytes(), ...fie
   return user.request({ method: 'POST', url: '/recordings', ...body });
 }
 
-function getCreatedRecord(response) {
-  assert.equal(response.statusCode, 201, response.body);
-  return response.json();
-}
-
 export async function createDocument(user, fields) {
-  return getCreatedRecord(await uploadDocument(user, fields));
+  return getBody(await uploadDocument(user, fields), 201);
 }
 
 export async function createRecording(user, fields) {
-  return getCreatedRecord(await uploadRecording(user, fields));
+  return getBody(await uploadRecording(user, fields), 201);
 }

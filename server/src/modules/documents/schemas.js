@@ -3,15 +3,14 @@ import { MAX_LENGTH } from '../../constants.js';
 import {
   CalendarDate,
   Enum,
-  IsDamaged,
   Nullable,
   OptionalText,
   RequiredText,
-  Timestamp,
   Uuid,
   Version,
 } from '../../schemas.js';
 import { FilePart } from '../files/schemas.js';
+import { NewRecordId, RecordSchema } from '../records/schemas.js';
 
 // What phone and desktop file systems allow, so that no picked file is refused for its name.
 const MAX_FILE_NAME_LENGTH = 255;
@@ -26,7 +25,7 @@ const editableFields = {
 };
 
 export const DocumentUpload = Type.Object({
-  id: Uuid,
+  id: NewRecordId,
   vaultId: Uuid,
   ...editableFields,
   file: FilePart,
@@ -34,23 +33,14 @@ export const DocumentUpload = Type.Object({
 
 export const DocumentUpdate = Type.Object({ ...editableFields, version: Version });
 
-export const Document = Type.Object(
-  {
-    id: Uuid,
-    vaultId: Uuid,
-    category: Category,
-    fileName: Type.String(),
-    mimeType: Type.String(),
-    sizeBytes: Type.Integer(),
-    storageKey: Uuid,
-    status: Enum(['stored']),
-    signedOn: Nullable(CalendarDate),
-    originalLocation: Nullable(Type.String()),
-    previewMimeType: Nullable(Type.String()),
-    version: Version,
-    createdAt: Timestamp,
-    updatedAt: Timestamp,
-    isDamaged: IsDamaged,
-  },
-  { $id: 'Document' },
-);
+export const Document = RecordSchema('Document', {
+  category: Category,
+  fileName: Type.String(),
+  mimeType: Type.String(),
+  sizeBytes: Type.Integer(),
+  storageKey: Uuid,
+  status: Enum(['stored']),
+  signedOn: Nullable(CalendarDate),
+  originalLocation: Nullable(Type.String()),
+  previewMimeType: Nullable(Type.String()),
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { desc, eq } from 'drizzle-orm';
 import { documents } from '../../db/schema/files.js';
 import { getPreviewMimeType } from '../files/preview.js';
@@ -26,7 +27,8 @@ export async function listDocuments(tx, keyring, vaultId) {
 }
 
 /** @param {{storageKey: string, mimeType: string, sizeBytes: number}} fileColumns */
-export async function createDocument(tx, keyring, { id, vaultId, ...fields }, fileColumns) {
+export async function createDocument(tx, keyring, fields, fileColumns) {
+  const { id = randomUUID(), vaultId } = fields;
   const values = { id, vaultId, ...fileColumns, content: pickContent(fields) };
   const { record } = await createRecord(tx, keyring, DOCUMENT_RECORD, values);
   return toDocument(record);

@@ -1,0 +1,44 @@
+// Leaves room for a directory, a counter and macOS's decomposed form within 255 bytes.
+const MAX_STEM_BYTES = 100;
+const FORBIDDEN_CHARACTERS = /[<>:"/\\|?*\p{Cc}\p{Cs}\p{Cn}\p{Bidi_Control}]/gu;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|conin\$|conout\$|com[\d¹²³]|lpt[\d¹²³]) *(\.|$)/i;
+
+function truncateToBytes(text, maxByteCount) {
+  const { read } = new TextEncoder().encodeInto(text, new Uint8Array(maxByteCount));
+  return text.slice(0, read);
+}
+
+function toSafeStem(name) {
+  const cleaned = name.normalize('NFC').replace(FORBIDDEN_CHARACTERS, '_');
+  const stem = truncateToBytes(cleaned, MAX_STEM_BYTES).replace(/^[.\s]+|[.\s]+$/g, '');
+  if (stem === '') return 'Untitled';
+  return WINDOWS_DEVICE_NAME.test(stem) ? `_${stem}` : stem;
+}
+
+function splitExtension(name, extensions) {
+  const extension = extensions.find((candidate) => name.toLowerCase().endsWith(`.${candidate}`));
+  return extension
+    ? { stem: name.slice(0, -extension.length - 1), extension }
+    : { stem: name, extension: extensions[0] };
+}
+
+/** Allocates ZIP entry paths that are valid, and distinct, on Windows and macOS. */
+export class ArchivePathAllocator {
+  #comparisonKeys = new Set();
+
+  /** The path ends in one of `extensions`, the first unless `name` already has another. */
+  allocatePath(directory, name, extensions) {
+    const { stem, extension } = splitExtension(name, extensions);
+    const safeStem = toSafeStem(stem);
+    for (let counter = 1; ; counter += 1) {
+      const suffix = counter === 1 ? '' : ` (${counter})`;
+      const path = `${directory}/${safeStem}${suffix}.${extension}`;
+      // Both systems ignore case, and macOS also ignores the normalization form.
+      const comparisonKey = path.toLowerCase().toUpperCase().normalize('NFD');
+      if (!this.#comparisonKeys.has(comparisonKey)) {
+        this.#comparisonKeys.add(comparisonKey);
+        return path;
+      }
+    }
+  }
+}
