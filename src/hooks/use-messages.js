@@ -1,8 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { createLetter, deleteMessage, listMessages, updateMessage } from '../services/messages';
+import {
+  createLetter,
+  deleteMessage,
+  listMessages,
+  setMessageStatus,
+  updateMessage,
+} from '../services/messages';
 import { saveRecord } from '../services/save-record';
 import { removeCachedRecord, upsertCachedRecord } from '../store/cache-updates';
 import { queryKeys } from '../store/query-keys';
+import { getMessageDraftKey } from '../utils/messages';
 import { useApiClient, useRuntime } from './use-runtime';
 
 export function getMessagesQuery(apiClient, vaultId) {
@@ -25,11 +32,21 @@ export function useSaveMessage(vaultId) {
   });
 }
 
-export function useDeleteMessage(vaultId) {
+export function useSetMessageStatus({ id, vaultId }) {
   const { apiClient, queryClient } = useRuntime();
   return useMutation({
+    mutationFn: (status) => setMessageStatus(apiClient, id, status),
+    onSuccess: (message) => upsertCachedRecord(queryClient, queryKeys.messages(vaultId), message),
+  });
+}
+
+export function useDeleteMessage(vaultId) {
+  const { accountStorage, apiClient, queryClient } = useRuntime();
+  return useMutation({
     mutationFn: (messageId) => deleteMessage(apiClient, messageId),
-    onSuccess: (_, messageId) =>
-      removeCachedRecord(queryClient, queryKeys.messages(vaultId), messageId),
+    onSuccess(_, messageId) {
+      accountStorage.remove(getMessageDraftKey(vaultId, messageId));
+      return removeCachedRecord(queryClient, queryKeys.messages(vaultId), messageId);
+    },
   });
 }

@@ -16,6 +16,12 @@ export async function updateMessage(apiClient, message) {
   return response.data;
 }
 
+/** @returns {Promise<import('./api-types').Message>} */
+export async function setMessageStatus(apiClient, messageId, status) {
+  const response = await apiClient.put(`/messages/${messageId}`, { status });
+  return response.data;
+}
+
 export async function deleteMessage(apiClient, messageId) {
   await apiClient.delete(`/messages/${messageId}`);
 }
