@@ -1,5 +1,5 @@
-import { Stack } from 'expo-router';
+import { AppStack } from '../../src/components/app/AppStack';
 
 export default function ShareLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <AppStack />;
 }

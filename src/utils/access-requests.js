@@ -12,10 +12,18 @@ export function getActiveRequests(requests) {
   ];
 }
 
-/** A vault has at most one active request per reason, and a death supersedes an emergency. */
+export function isAccessOpen(requests) {
+  return requests.some((request) => request.status === 'open');
+}
+
+export function isDeathRequestOpen(requests) {
+  return isAccessOpen(requests.filter((request) => request.reason === 'death'));
+}
+
+/** A vault has at most one active request per reason, and an open death request covers both. */
 export function getAvailableReasons(requests) {
+  if (isDeathRequestOpen(requests)) return [];
   const activeReasons = getActiveRequests(requests).map((request) => request.reason);
-  if (activeReasons.includes('death')) return [];
   return REQUEST_REASONS.filter((reason) => !activeReasons.includes(reason));
 }
 

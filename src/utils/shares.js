@@ -1,3 +1,5 @@
+import { isAccessOpen, isDeathRequestOpen } from './access-requests';
+
 export const SHARE_LEVELS = ['full', 'view', 'limited', 'messages_only'];
 
 /** An active share is one that the owner has not revoked and the grantee has not ended. */
@@ -20,28 +22,20 @@ export function getShareStatus(share) {
   return share.emailStatus === 'failed' ? 'email_failed' : 'pending';
 }
 
-export function hasAllSections(share) {
+/** Whether the share's level covers `section`, whatever the share's status. */
+export function isSectionGranted(share, section) {
+  if (share.level === 'limited') return share.sections.includes(section);
   return share.level === 'full' || share.level === 'view';
 }
 
-/** Whether the share's level covers `section`, whatever the share's status. */
-export function isSectionGranted(share, section) {
-  return hasAllSections(share) || (share.level === 'limited' && share.sections.includes(section));
+function canReadSection(share, section, accessRequests) {
+  const isOpenedByRequest =
+    isAccessOpen(accessRequests) && share.emergencySections.includes(section);
+  return isShareReachable(share) && (isSectionGranted(share, section) || isOpenedByRequest);
 }
 
-export function canReadSection(share, section, accessRequests = []) {
-  if (!isShareReachable(share)) return false;
-  const isAccessOpen = accessRequests.some((request) => request.status === 'open');
-  return (
-    isSectionGranted(share, section) || (isAccessOpen && share.emergencySections.includes(section))
-  );
-}
-
-export function canEditSections(share, accessRequests = []) {
-  const isDeathRequestOpen = accessRequests.some(
-    (request) => request.status === 'open' && request.reason === 'death',
-  );
-  return isShareReachable(share) && share.level === 'full' && !isDeathRequestOpen;
+function canEditSections(share, accessRequests) {
+  return share.level === 'full' && !isDeathRequestOpen(accessRequests);
 }
 
 /** Splits the shares that can read `section` now into editors and viewers. */

@@ -8,7 +8,7 @@ export default {
     limited: 'You can read {{sections}}.',
     messages_only: 'You will get the letters and voice messages that {{name}} releases to you.',
   },
-  sentTo: 'Sent to',
+  sentTo: 'Sent to {{email}}',
   validUntil: 'Accept by {{date}}',
   accept: 'Accept',
   decline: 'Decline',
@@ -27,7 +27,6 @@ export default {
   confirmDecline: {
     title: 'Decline {{name}}’s invitation?',
     message: 'We’ll let {{name}} know. You would need a new invitation to see the vault.',
-    confirm: 'Decline',
     cancel: 'Go back',
   },
   outcome: {
@@ -53,7 +52,6 @@ export default {
         'A newer invitation may have replaced it. Use the latest email, or look in Shared With Me.',
     },
   },
-  openVault: 'Open the vault',
   openShared: 'Go to Shared With Me',
   signIn: 'Sign in',
 };

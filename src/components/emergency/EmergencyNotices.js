@@ -1,0 +1,11 @@
+import { PlanWarnings } from './PlanWarnings';
+import { RequestAlerts } from './RequestAlerts';
+
+export function EmergencyNotices() {
+  return (
+    <>
+      <RequestAlerts />
+      <PlanWarnings />
+    </>
+  );
+}

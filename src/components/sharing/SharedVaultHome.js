@@ -1,0 +1,80 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAccessRequests } from '../../hooks/use-access-requests';
+import { useMessages } from '../../hooks/use-messages';
+import { getActiveRequests } from '../../utils/access-requests';
+import { Badge } from '../common/Badge';
+import { EmptyState } from '../common/EmptyState';
+import { IconButton } from '../common/IconButton';
+import { QueryState } from '../common/QueryState';
+import { RowGroup } from '../common/RowGroup';
+import { ScrollScreen } from '../common/ScrollScreen';
+import { SectionHeading } from '../common/SectionHeading';
+import { SummaryCard } from '../common/SummaryCard';
+import { RequestRow } from '../emergency/RequestRow';
+import { ReceivedMessages } from '../messages/ReceivedMessages';
+import { LeaveVaultButton } from './LeaveVaultButton';
+import { SharedVaultLinks } from './SharedVaultLinks';
+
+export function SharedVaultHome({ vault }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const requests = useAccessRequests(vault.id).data ?? [];
+  const messages = useMessages(vault.id);
+  const activeRequests = getActiveRequests(requests);
+  const hasSections = vault.sections.length > 0;
+  const canAsk = vault.canRequestAccess && activeRequests.length === 0;
+
+  const searchButton = (
+    <IconButton
+      icon="search"
+      label={t('sharing.vault.search')}
+      onPress={() => router.push(`/vault/${vault.id}/search`)}
+    />
+  );
+  const accessBadge = vault.canEdit ? (
+    <Badge icon="pencil" color="success" label={t('sharing.vault.canEdit')} />
+  ) : (
+    <Badge icon="eye" label={t('common.viewOnly')} />
+  );
+
+  return (
+    <ScrollScreen
+      isRefreshable
+      title={t('sharing.vault.title', { name: vault.ownerLabel })}
+      headerAction={hasSections && searchButton}
+    >
+      {hasSections && (
+        <SummaryCard
+          title={t('sharing.vault.startHere')}
+          message={t('sharing.vault.startHereHint')}
+          onPress={() => router.push(`/vault/${vault.id}/emergency-summary`)}
+        />
+      )}
+      <RowGroup>
+        {activeRequests.map((request) => (
+          <RequestRow key={request.id} vault={vault} request={request} />
+        ))}
+      </RowGroup>
+      <ReceivedMessages vaultId={vault.id} />
+      {hasSections && (
+        <>
+          <SectionHeading title={t('sharing.vault.sections')} trailing={accessBadge} />
+          <SectionGrid vaultId={vault.id} sections={vault.sections} />
+          <SectionHeading title={t('sharing.vault.more')} />
+        </>
+      )}
+      {!hasSections && !messages.data?.length && (
+        <QueryState query={messages}>
+          <EmptyState
+            icon="mail-outline"
+            title={t('sharing.vault.messagesOnlyTitle')}
+            message={t('sharing.vault.messagesOnlyMessage', { name: vault.ownerLabel })}
+          />
+        </QueryState>
+      )}
+      <SharedVaultLinks vault={vault} canAsk={canAsk} />
+      <LeaveVaultButton vault={vault} />
+    </ScrollScreen>
+  );
+}
