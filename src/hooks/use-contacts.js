@@ -1,7 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { createContact, deleteContact, listContacts, updateContact } from '../services/contacts';
+import {
+  createContact,
+  deleteContact,
+  listContacts,
+  updateCallOrder,
+  updateContact,
+} from '../services/contacts';
 import { saveRecord } from '../services/save-record';
-import { removeCachedRecord, upsertCachedRecord } from '../store/cache-updates';
+import { removeCachedRecord, updateCachedData, upsertCachedRecord } from '../store/cache-updates';
 import { queryKeys } from '../store/query-keys';
 import { useApiClient, useRuntime } from './use-runtime';
 
@@ -31,5 +37,14 @@ export function useDeleteContact(vaultId) {
     mutationFn: (contactId) => deleteContact(apiClient, contactId),
     onSuccess: (_, contactId) =>
       removeCachedRecord(queryClient, queryKeys.contacts(vaultId), contactId),
+  });
+}
+
+export function useSaveCallOrder(vaultId) {
+  const { apiClient, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (contactIds) => updateCallOrder(apiClient, vaultId, contactIds),
+    onSuccess: (contacts) =>
+      updateCachedData(queryClient, queryKeys.contacts(vaultId), () => contacts),
   });
 }

@@ -19,3 +19,9 @@ export async function updateContact(apiClient, contact) {
 export async function deleteContact(apiClient, contactId) {
   await apiClient.delete(`/contacts/${contactId}`);
 }
+
+/** @returns {Promise<import('./api-types').Contact[]>} */
+export async function updateCallOrder(apiClient, vaultId, contactIds) {
+  const response = await apiClient.put(`/vaults/${vaultId}/call-order`, { contactIds });
+  return response.data;
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { useSaveContact } from '../../hooks/use-contacts';
+import { useRecordForm } from '../../hooks/use-record-editor';
+import { CONTACT_KINDS_BY_SECTION } from '../../utils/contacts';
+import { ChipField } from '../common/ChipField';
+import { TextField } from '../common/TextField';
+import { CopyContactChips } from './CopyContactChips';
+import { getInputProps } from './field-input-props';
+import { LimitNotice } from './LimitNotice';
+import { RecordEditor } from './RecordEditor';
+
+const FORM_FIELDS = ['kind', 'name', 'relation', 'phone', 'email', 'notes'];
+const OPTIONAL_EMAIL = /^\s*([^\s@]+@[^\s@]+\.[^\s@.]+)?\s*$/;
+
+export function ContactEditor({ vaultId, contact, contactsQuery }) {
+  const { t } = useTranslation();
+  const form = useRecordForm(contact, FORM_FIELDS);
+  const saveMutation = useSaveContact(vaultId);
+  const { section } = contact;
+  const contacts = contactsQuery.data ?? [];
+  const isNew = contact.version === undefined;
+  const kinds = new Set([...CONTACT_KINDS_BY_SECTION[section], contact.kind]);
+  const getFieldLabel = (field) => t(`records.fields.${field}`);
+
+  function getFieldProps(field) {
+    return {
+      control: form.control,
+      name: field,
+      label: getFieldLabel(field),
+      ...getInputProps(field),
+    };
+  }
+
+  async function fetchLatestRecord() {
+    const { data } = await contactsQuery.refetch();
+    return data?.find(({ id }) => id === form.getValues('id'));
+  }
+
+  return (
+    <RecordEditor
+      title={t(isNew ? 'records.form.newContact' : 'records.form.editContact')}
+      form={form}
+      draftKey={`vault/${vaultId}/drafts/contact-${isNew ? section : contact.id}`}
+      saveMutation={saveMutation}
+      fetchLatestRecord={fetchLatestRecord}
+      getFieldLabel={getFieldLabel}
+    >
+      {isNew && saveMutation.isIdle && (
+        <LimitNotice recordType="contact" recordCount={contacts.length} />
+      )}
+      <ChipField
+        control={form.control}
+        name="kind"
+        label={getFieldLabel('kind')}
+        options={Array.from(kinds, (value) => ({
+          value,
+          label: t(`records.contactKinds.${value}`),
+        }))}
+      />
+      <TextField {...getFieldProps('name')} requiredMessage={t('records.form.nameRequired')} />
+      {isNew && <CopyContactChips form={form} contacts={contacts} section={section} />}
+      <TextField {...getFieldProps('relation')} placeholder={t('records.form.relationExample')} />
+      <TextField {...getFieldProps('phone')} />
+      <TextField
+        {...getFieldProps('email')}
+        validate={(email) => OPTIONAL_EMAIL.test(email) || t('records.form.emailInvalid')}
+      />
+      <TextField {...getFieldProps('notes')} placeholder={t('records.form.contactNotesPrompt')} />
+    </RecordEditor>
+  );
+}

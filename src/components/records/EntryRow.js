@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { maskAccountRef } from '../../utils/account-numbers';
+import { getEntryIcon } from '../../utils/entry-types';
+import { joinDetails } from '../../utils/format';
+import { getRecordRoute } from '../../utils/record-routes';
+import { SECTION_APPEARANCE } from '../../utils/sections';
+import { ListRow } from '../common/ListRow';
+import { DamagedRow } from './DamagedRow';
+
+/** A row of a RowGroup. */
+export function EntryRow({ entry }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const openEntry = () => router.push(getRecordRoute(entry.vaultId, 'entry', entry.id));
+
+  if (entry.isDamaged) {
+    return <DamagedRow onPress={openEntry} />;
+  }
+  // A pet's institution is its vet, which would read as a description of the pet.
+  const details =
+    entry.type !== 'pet' &&
+    joinDetails([entry.institution, entry.accountRef && maskAccountRef(entry.accountRef)]);
+  return (
+    <ListRow
+      icon={getEntryIcon(entry)}
+      color={SECTION_APPEARANCE[entry.section].color}
+      title={entry.title}
+      subtitle={details || t(`records.entryTypes.${entry.type}.name`)}
+      onPress={openEntry}
+    />
+  );
+}

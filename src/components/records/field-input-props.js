@@ -1,0 +1,20 @@
+import { TEXT_LIMITS } from '../../utils/text-limits';
+
+const VERBATIM = { autoCorrect: false, spellCheck: false };
+
+/** Keyboard and limit of each text field. Autofill is off: it would offer the user's own data. */
+const INPUT_PROPS = {
+  name: { autoCapitalize: 'words', ...VERBATIM },
+  institution: { autoCapitalize: 'words', ...VERBATIM },
+  beneficiary: { autoCapitalize: 'words', ...VERBATIM },
+  accountRef: { autoCapitalize: 'characters', ...VERBATIM },
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', autoCapitalize: 'none', ...VERBATIM },
+  website: { inputMode: 'url', autoCapitalize: 'none', ...VERBATIM },
+  location: { multiline: true, minLineCount: 2, maxLength: TEXT_LIMITS.location },
+  notes: { multiline: true, maxLength: TEXT_LIMITS.notes },
+};
+
+export function getInputProps(field) {
+  return { maxLength: TEXT_LIMITS.short, autoComplete: 'off', ...INPUT_PROPS[field] };
+}

@@ -1,0 +1,19 @@
+export function getEntryFormRoute(vaultId, section, type) {
+  return `/vault/${vaultId}/entries/form?section=${section}${type ? `&type=${type}` : ''}`;
+}
+
+export function getContactFormRoute(vaultId, section, kind) {
+  return `/vault/${vaultId}/contacts/form?section=${section}${kind ? `&kind=${kind}` : ''}`;
+}
+
+/** `recordType` is entry, contact, profile, document or message. */
+export function getRecordRoute(vaultId, recordType, recordId) {
+  const paths = {
+    entry: `entries/${recordId}`,
+    contact: `contacts/${recordId}`,
+    document: `documents/${recordId}`,
+    message: `messages/${recordId}`,
+    profile: 'profile',
+  };
+  return `/vault/${vaultId}/${paths[recordType]}`;
+}
