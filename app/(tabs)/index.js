@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../src/components/common/Notice';
 import { QueryState } from '../../src/components/common/QueryState';
 import { ScrollScreen } from '../../src/components/common/ScrollScreen';
+import { EmergencyNotices } from '../../src/components/emergency/EmergencyNotices';
 import { CompletionCard } from '../../src/components/home/CompletionCard';
 import { NextSteps } from '../../src/components/home/NextSteps';
-import { SharedVaultLinks } from '../../src/components/home/SharedVaultLinks';
+import { SharedVaultShortcuts } from '../../src/components/home/SharedVaultShortcuts';
 import { SearchButton } from '../../src/components/records/SearchButton';
 import { SectionGrid } from '../../src/components/records/SectionGrid';
 import { useRefreshOnFocus } from '../../src/hooks/use-refresh';
@@ -31,11 +32,12 @@ export default function HomeScreen() {
       title={t('common.tabs.home')}
       headerAction={!isEmpty && <SearchButton vaultId={vaultId} variant="card" color="text" />}
     >
+      <EmergencyNotices />
       <QueryState query={content}>
-        {isEmpty && <SharedVaultLinks isProminent />}
+        {isEmpty && <SharedVaultShortcuts isProminent />}
         <CompletionCard vaultId={vaultId} completion={completion} />
         <SectionGrid vaultId={vaultId} sections={SECTIONS} />
-        {!isEmpty && <SharedVaultLinks />}
+        {!isEmpty && <SharedVaultShortcuts />}
         {!isEmpty && shares && <NextSteps vaultId={vaultId} content={content} shares={shares} />}
         {shares && !shares.some(isShareActive) && (
           <Notice icon="lock-closed-outline" message={t('home.privateNotice')} />

@@ -12,7 +12,7 @@ import { SummaryCard } from '../common/SummaryCard';
  * One tap to the emergency summary of each shared vault, and to each unanswered invitation.
  * `isProminent` is for the top of Home, where it also introduces the user's own vault below it.
  */
-export function SharedVaultLinks({ isProminent = false }) {
+export function SharedVaultShortcuts({ isProminent = false }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { data: vaults = [] } = useVaults();
