@@ -13,6 +13,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { SummaryCard } from '../common/SummaryCard';
 import { RequestRow } from '../emergency/RequestRow';
 import { ReceivedMessages } from '../messages/ReceivedMessages';
+import { SectionGrid } from '../records/SectionGrid';
 import { LeaveVaultButton } from './LeaveVaultButton';
 import { SharedVaultLinks } from './SharedVaultLinks';
 
