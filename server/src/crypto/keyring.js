@@ -1,11 +1,19 @@
 import { createHmac, createSecretKey, generateKeySync } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { prepareStatement } from '../db/queries.js';
 import { vaults } from '../db/schema/vaults.js';
 import { ApiError } from '../errors.js';
 import { decrypt, encrypt } from './cipher.js';
 
 const CACHED_KEY_COUNT = 20_000;
+
+const selectWrappedKey = prepareStatement('wrapped_key', (tx) =>
+  tx
+    .select({ id: vaults.id, wrappedKey: vaults.wrappedKey, wrappingKeyId: vaults.wrappingKeyId })
+    .from(vaults)
+    .where(eq(vaults.id, sql.placeholder('vaultId'))),
+);
 
 function loadWrappingKey(base64Key) {
   const key = createSecretKey(base64Key, 'base64');
@@ -43,7 +51,7 @@ export function createKeyring({ encryptionKey, previousEncryptionKey }) {
   async function getVaultKey(tx, vaultId) {
     const cachedKey = vaultKeys.get(vaultId);
     if (cachedKey) return cachedKey;
-    const [vault] = await tx.select().from(vaults).where(eq(vaults.id, vaultId));
+    const [vault] = await selectWrappedKey(tx, { vaultId });
     if (!vault) throw new ApiError('access_removed', `No access to vault ${vaultId}`);
     const vaultKey = unwrapKey(vault);
     vaultKeys.set(vaultId, vaultKey);

@@ -31,7 +31,8 @@ export function createDatabase({ databaseUrl, databasePoolSize }, logger) {
   return {
     ownerPool,
     ownerDb: drizzle(ownerPool),
-    runTransaction: (tokenHash, callback) => runTransaction(appPool, tokenHash, callback),
+    runTransaction: (tokenHash, callback, options) =>
+      runTransaction(appPool, tokenHash, callback, options),
     close: () => Promise.all([appPool.end(), ownerPool.end()]),
   };
 }

@@ -13,6 +13,9 @@ async function authentication(app) {
   app.decorateRequest('runTransaction', function runTransaction(callback) {
     return app.database.runTransaction(this.tokenHash, callback);
   });
+  app.decorateRequest('runReadTransaction', function runReadTransaction(callback) {
+    return app.database.runTransaction(this.tokenHash, callback, { isReadOnly: true });
+  });
 
   app.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];

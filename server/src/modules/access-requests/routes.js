@@ -29,7 +29,7 @@ export default async function accessRequestRoutes(app) {
       response: { 200: Type.Ref('EmergencyPlan') },
     },
     async handler(request) {
-      const vault = await request.runTransaction((tx) => requireOwner(tx, request.params.id));
+      const vault = await request.runReadTransaction((tx) => requireOwner(tx, request.params.id));
       return { waitingPeriodDays: vault.waitingPeriodDays };
     },
   });
@@ -52,7 +52,7 @@ export default async function accessRequestRoutes(app) {
       response: { 200: Type.Array(Type.Ref('AccessRequest')) },
     },
     handler: (request) =>
-      request.runTransaction((tx) => listAccessRequests(tx, keyring, request.params.id)),
+      request.runReadTransaction((tx) => listAccessRequests(tx, keyring, request.params.id)),
   });
 
   app.post('/vaults/:id/access-requests', {

@@ -14,7 +14,7 @@ export default async function activityRoutes(app) {
       response: { 200: Type.Array(Type.Ref('ActivityItem')) },
     },
     handler: (request) =>
-      request.runTransaction((tx) =>
+      request.runReadTransaction((tx) =>
         listActivity(tx, app.keyring, request.params.id, request.query),
       ),
   });

@@ -22,7 +22,7 @@ export default async function contactRoutes(app) {
       response: { 200: Type.Array(Type.Ref('Contact')) },
     },
     handler: (request) =>
-      request.runTransaction((tx) =>
+      request.runReadTransaction((tx) =>
         listContacts(tx, keyring, request.params.id, request.query.section),
       ),
   });

@@ -16,7 +16,7 @@ export default async function entryRoutes(app) {
       response: { 200: Type.Array(Type.Ref('Entry')) },
     },
     handler: (request) =>
-      request.runTransaction((tx) =>
+      request.runReadTransaction((tx) =>
         listEntries(tx, keyring, request.params.id, request.query.section),
       ),
   });

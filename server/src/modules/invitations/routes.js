@@ -23,7 +23,8 @@ export default async function invitationRoutes(app) {
       operationId: 'listInvitations',
       response: { 200: Type.Array(Type.Ref('Invitation')) },
     },
-    handler: (request) => request.runTransaction((tx) => callFunction(tx, sql`list_invitations()`)),
+    handler: (request) =>
+      request.runReadTransaction((tx) => callFunction(tx, sql`list_invitations()`)),
   });
 
   app.post('/shares/preview', {

@@ -14,7 +14,7 @@ export default async function messageRoutes(app) {
       response: { 200: Type.Array(Type.Ref('Message')) },
     },
     handler: (request) =>
-      request.runTransaction((tx) => listMessages(tx, keyring, request.params.id)),
+      request.runReadTransaction((tx) => listMessages(tx, keyring, request.params.id)),
   });
 
   app.post('/vaults/:id/messages', {

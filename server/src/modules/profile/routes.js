@@ -12,7 +12,7 @@ export default async function profileRoutes(app) {
   app.get('/vaults/:id/profile', {
     schema: { operationId: 'getProfile', params: IdParams, response },
     handler: (request) =>
-      request.runTransaction((tx) => getProfile(tx, keyring, request.params.id)),
+      request.runReadTransaction((tx) => getProfile(tx, keyring, request.params.id)),
   });
 
   app.put('/vaults/:id/profile', {

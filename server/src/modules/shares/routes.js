@@ -24,7 +24,7 @@ export default async function shareRoutes(app) {
 
   app.get('/shares', {
     schema: { operationId: 'listShares', response: { 200: Type.Array(Type.Ref('Share')) } },
-    handler: (request) => request.runTransaction((tx) => listShares(tx, keyring)),
+    handler: (request) => request.runReadTransaction((tx) => listShares(tx, keyring)),
   });
 
   app.post('/shares', {

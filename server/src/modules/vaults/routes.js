@@ -33,12 +33,13 @@ export default async function vaultRoutes(app) {
 
   app.get('/vaults', {
     schema: { operationId: 'listVaults', response: { 200: Type.Array(Type.Ref('Vault')) } },
-    handler: (request) => request.runTransaction(listVaults),
+    handler: (request) => request.runReadTransaction(listVaults),
   });
 
   app.get('/vaults/:id', {
     schema: { operationId: 'getVault', params: IdParams, response: { 200: Type.Ref('Vault') } },
-    handler: (request) => request.runTransaction((tx) => requireVaultAccess(tx, request.params.id)),
+    handler: (request) =>
+      request.runReadTransaction((tx) => requireVaultAccess(tx, request.params.id)),
   });
 
   app.post('/vaults/:id/leave', {
