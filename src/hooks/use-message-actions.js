@@ -2,8 +2,9 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { formatRecipientNames, getEditMessageRoute, getMessageTitle } from '../utils/messages';
 import { isShareReachable } from '../utils/shares';
-import { useConfirm, useConfirmDelete, useErrorDialog } from './use-dialog';
+import { useConfirm, useErrorDialog } from './use-dialog';
 import { useDeleteMessage, useSetMessageStatus } from './use-messages';
+import { useRecordDeletion } from './use-record-deletion';
 import { useToast } from './use-toast';
 
 function getReleaseConsequences(t, recipients) {
@@ -88,18 +89,6 @@ export function useReleaseAction(message, recipients) {
 /** Returns `deleteMessage(message)`, which asks first and resolves to whether it was deleted. */
 export function useDeleteMessageAction(vaultId) {
   const { t } = useTranslation();
-  const confirmDelete = useConfirmDelete();
-  const showError = useErrorDialog();
-  const { mutateAsync } = useDeleteMessage(vaultId);
-
-  return async function deleteMessage(message) {
-    if (!(await confirmDelete(getMessageTitle(t, message)))) return false;
-    try {
-      await mutateAsync(message.id);
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-  };
+  const deleteRecord = useRecordDeletion(useDeleteMessage(vaultId));
+  return (message) => deleteRecord(message.id, getMessageTitle(t, message));
 }

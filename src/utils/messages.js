@@ -1,4 +1,5 @@
 import { formatDuration, formatList, formatLongDate, joinDetails } from './format';
+import { getRecordRoute } from './record-routes';
 import { getShareStatus, isShareActive, isShareReachable } from './shares';
 
 export const MESSAGE_ICONS = { letter: 'mail-outline', voice: 'mic-outline' };
@@ -6,7 +7,7 @@ export const MESSAGE_ICONS = { letter: 'mail-outline', voice: 'mic-outline' };
 const EDITOR_ROUTES = { letter: 'form', voice: 'recorder' };
 
 export function getMessageRoute(message) {
-  return `/vault/${message.vaultId}/messages/${message.id}`;
+  return getRecordRoute(message.vaultId, 'message', message.id);
 }
 
 export function getEditMessageRoute(message) {

@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useConfirm } from '../../hooks/use-dialog';
 import { useAdapters } from '../../hooks/use-runtime';
-import { AudioPlayer } from './AudioPlayer';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
+import { AudioPlayer } from './AudioPlayer';
 import { RecordingMeter } from './RecordingMeter';
 import { TransportControls } from './TransportControls';
 

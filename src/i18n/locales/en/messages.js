@@ -55,8 +55,6 @@ export default {
     deathRequestTitle: 'This message is still released',
     deathRequestMessage:
       'It was delivered because your death was reported. Close that request in My Vault, and it becomes private again.',
-    privateDescription: 'Only you can open it.',
-    releasedDescription: '{{names}} can open it.',
   },
   form: {
     newLetter: 'New letter',
