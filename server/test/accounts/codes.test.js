@@ -1,13 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  assertRefusal,
-  getLastMail,
-  repeat,
-  requestCode,
-  verifyCode,
-} from '../support/accounts.js';
+import { getLastMail, repeat, requestCode, verifyCode } from '../support/accounts.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
+import { assertError } from '../support/vault-fixtures.js';
 
 const server = await startTestServer();
 
@@ -41,7 +36,7 @@ test('a code works only with its own challenge', async () => {
   const { challengeId } = await requestEmailLink(email);
   const { code } = await requestEmailLink(email);
 
-  assertRefusal(await verifyCode(server, { challengeId, code }), 401, 'code_invalid');
+  assertError(await verifyCode(server, { challengeId, code }), 401, 'code_invalid');
 });
 
 test('accepts a code typed with spaces and a dash', async () => {
@@ -62,14 +57,14 @@ test('rejects the right code after five wrong attempts', async () => {
   const proof = await requestEmailLink();
   await guessWrongly(proof, 5);
 
-  assertRefusal(await verifyCode(server, proof), 401, 'code_invalid');
+  assertError(await verifyCode(server, proof), 401, 'code_invalid');
 });
 
 test('rejects a code after 15 minutes', async () => {
   const proof = await requestEmailLink();
   await expireCode(proof);
 
-  assertRefusal(await verifyCode(server, proof), 401, 'code_invalid');
+  assertError(await verifyCode(server, proof), 401, 'code_invalid');
 });
 
 test('resending invalidates the previous code', async () => {
@@ -78,7 +73,7 @@ test('resending invalidates the previous code', async () => {
 
   await resendCode(proof, email);
 
-  assertRefusal(await verifyCode(server, proof), 401, 'code_invalid');
+  assertError(await verifyCode(server, proof), 401, 'code_invalid');
 });
 
 test('resending revives an expired and exhausted challenge under the same id', async () => {
@@ -96,7 +91,7 @@ test('an address gets at most five codes an hour', async () => {
   const email = generateEmail();
   await repeat(5, () => requestEmailLink(email));
 
-  assertRefusal(await server.anonymous.post('/auth/email-link', { email }), 429, 'rate_limited');
+  assertError(await server.anonymous.post('/auth/email-link', { email }), 429, 'rate_limited');
 });
 
 test('codes that could not be mailed do not count toward the hourly limit', async () => {

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   addDevice,
-  assertRefusal,
   getLastMail,
   logIn,
   NEW_PASSWORD,
@@ -11,6 +10,7 @@ import {
   verifyCode,
 } from '../support/accounts.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
+import { assertError } from '../support/vault-fixtures.js';
 
 const server = await startTestServer();
 
@@ -40,7 +40,7 @@ test('an unverified reset changes nothing', async () => {
   const { email } = await signUp(server);
   await startReset(email);
 
-  assertRefusal(await logIn(server, email, { password: NEW_PASSWORD }), 401, 'credentials_invalid');
+  assertError(await logIn(server, email, { password: NEW_PASSWORD }), 401, 'credentials_invalid');
 });
 
 test('a reset ends the existing sessions', async () => {
@@ -48,7 +48,7 @@ test('a reset ends the existing sessions', async () => {
 
   await verifyCode(server, await startReset(user.email));
 
-  assertRefusal(await user.get('/me'), 401, 'session_invalid');
+  assertError(await user.get('/me'), 401, 'session_invalid');
 });
 
 test('a reset cancels a pending change of address', async () => {
@@ -58,7 +58,7 @@ test('a reset cancels a pending change of address', async () => {
   const { token } = (await verifyCode(server, await startReset(user.email))).json();
 
   const response = await server.createClient(token).post('/me/verify', emailChange);
-  assertRefusal(response, 401, 'code_invalid');
+  assertError(response, 401, 'code_invalid');
 });
 
 test('a reset for an unknown address is accepted, and mails no code', async () => {
@@ -126,18 +126,18 @@ test('a change of address fails when the address was registered meanwhile', asyn
   const proof = await startEmailChange(user, email);
   await server.createUser({ email });
 
-  assertRefusal(await user.post('/me/verify', proof), 401, 'code_invalid');
+  assertError(await user.post('/me/verify', proof), 401, 'code_invalid');
 });
 
 test("another account cannot complete a user's change", async () => {
   const [user, otherUser] = [await server.createUser(), await server.createUser()];
   const proof = await startPasswordChange(user);
 
-  assertRefusal(await otherUser.post('/me/verify', proof), 401, 'code_invalid');
+  assertError(await otherUser.post('/me/verify', proof), 401, 'code_invalid');
 });
 
 test('the code of a change does not sign in', async () => {
   const proof = await startEmailChange(await server.createUser(), generateEmail());
 
-  assertRefusal(await verifyCode(server, proof), 401, 'code_invalid');
+  assertError(await verifyCode(server, proof), 401, 'code_invalid');
 });

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { buildApp } from '../../src/app.js';
-import { assertRefusal, logIn, repeat, signUp } from '../support/accounts.js';
+import { logIn, repeat, signUp } from '../support/accounts.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
+import { assertError } from '../support/vault-fixtures.js';
 
 const OWNER_IP_ADDRESS = '192.0.2.1';
 const STRANGER_IP_ADDRESS = '198.51.100.1';
@@ -30,7 +31,7 @@ test('blocks a client after ten wrong passwords, even if the next one is right',
 
   const response = await logIn(server, email, { remoteAddress: STRANGER_IP_ADDRESS });
 
-  assertRefusal(response, 429, 'rate_limited');
+  assertError(response, 429, 'rate_limited');
 });
 
 test('checks only ten of many simultaneous guesses, also for an unknown address', async () => {
@@ -45,7 +46,7 @@ test('treats an IPv6 /64 network as one client', async () => {
   const email = generateEmail();
   await repeat(10, (index) => guessPassword(email, `2001:db8::${index + 1}`));
 
-  assertRefusal(await guessPassword(email, '2001:db8::ffff'), 429, 'rate_limited');
+  assertError(await guessPassword(email, '2001:db8::ffff'), 429, 'rate_limited');
 });
 
 test('unblocks a client when the window has ended', async () => {
@@ -70,7 +71,7 @@ test('allows each client two guesses while an address is under a distributed att
   await guessFromManyClients(email);
   await repeat(2, () => guessPassword(email));
 
-  assertRefusal(await guessPassword(email), 429, 'rate_limited');
+  assertError(await guessPassword(email), 429, 'rate_limited');
 });
 
 test("strangers' guesses and code requests do not lock the owner out", async () => {
@@ -94,7 +95,7 @@ test('a second server process enforces the same count of guesses', async () => {
     remoteAddress: STRANGER_IP_ADDRESS,
   });
 
-  assertRefusal(response, 429, 'rate_limited');
+  assertError(response, 429, 'rate_limited');
 });
 
 test('limits the sign-in requests of one client across addresses', async () => {
@@ -108,7 +109,7 @@ test('limits the sign-in requests of one client across addresses', async () => {
     });
   await repeat(2, requestLink);
 
-  assertRefusal(await requestLink(), 429, 'rate_limited');
+  assertError(await requestLink(), 429, 'rate_limited');
 });
 
 test('limits API requests per session, without affecting another session', async () => {
@@ -118,6 +119,6 @@ test('limits API requests per session, without affecting another session', async
     app.inject({ url: '/me', headers: { authorization: `Bearer ${token}` } });
   await repeat(2, () => getUser(busyUser));
 
-  assertRefusal(await getUser(busyUser), 429, 'rate_limited');
+  assertError(await getUser(busyUser), 429, 'rate_limited');
   assert.equal((await getUser(otherUser)).statusCode, 200);
 });

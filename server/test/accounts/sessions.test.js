@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import {
   addDevice,
   ageSessions,
-  assertRefusal,
   getLastMail,
   logIn,
   NEW_PASSWORD,
@@ -12,6 +11,7 @@ import {
   signUp,
 } from '../support/accounts.js';
 import { startTestServer } from '../support/test-server.js';
+import { assertError } from '../support/vault-fixtures.js';
 
 const SENSITIVE_REQUESTS = [
   { method: 'DELETE', url: '/me' },
@@ -40,7 +40,7 @@ test('signing out ends only the current session', async () => {
 
   await user.post('/auth/logout');
 
-  assertRefusal(await user.get('/me'), 401, 'session_invalid');
+  assertError(await user.get('/me'), 401, 'session_invalid');
   assert.equal((await otherDevice.get('/me')).statusCode, 200);
 });
 
@@ -64,7 +64,7 @@ test('signs another device out remotely', async () => {
 
   await user.delete(`/me/sessions/${await getCurrentSessionId(lostPhone)}`);
 
-  assertRefusal(await lostPhone.get('/me'), 401, 'session_invalid');
+  assertError(await lostPhone.get('/me'), 401, 'session_invalid');
 });
 
 test("cannot end another account's session", async () => {
@@ -94,7 +94,7 @@ test('a session ends a year after its last use', async () => {
   const user = await server.createUser();
   await ageSessions(server, user, '1 year');
 
-  assertRefusal(await user.get('/me'), 401, 'session_invalid');
+  assertError(await user.get('/me'), 401, 'session_invalid');
 });
 
 test('each use extends a session by a year', async () => {
@@ -110,7 +110,7 @@ for (const request of SENSITIVE_REQUESTS) {
   test(`${request.method} ${request.url} needs a sign-in within 10 minutes`, async () => {
     const user = await signUpEarlier();
 
-    assertRefusal(await user.request(request), 403, 'reauthentication_required');
+    assertError(await user.request(request), 403, 'reauthentication_required');
   });
 }
 
@@ -136,18 +136,18 @@ test('rejects reauthentication with a wrong password', async () => {
 
   const response = await user.post('/me/reauthenticate', { password: NEW_PASSWORD });
 
-  assertRefusal(response, 401, 'credentials_invalid');
+  assertError(response, 401, 'credentials_invalid');
 });
 
 test('rejects reauthentication with a code sent to another address', async () => {
   const [user, stranger] = [await signUpEarlier(), await server.createUser()];
   const proof = await requestCode(server, '/auth/email-link', { email: stranger.email });
 
-  assertRefusal(await user.post('/me/reauthenticate', proof), 401, 'code_invalid');
+  assertError(await user.post('/me/reauthenticate', proof), 401, 'code_invalid');
 });
 
 test('rejects reauthentication without a password or a code', async () => {
   const user = await signUpEarlier();
 
-  assertRefusal(await user.post('/me/reauthenticate', {}), 400, 'validation_failed');
+  assertError(await user.post('/me/reauthenticate', {}), 400, 'validation_failed');
 });

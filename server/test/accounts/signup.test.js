@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  assertRefusal,
   getLastMail,
   logIn,
   NEW_PASSWORD,
@@ -12,6 +11,7 @@ import {
   verifyCode,
 } from '../support/accounts.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
+import { assertError } from '../support/vault-fixtures.js';
 
 const server = await startTestServer();
 
@@ -57,7 +57,7 @@ test('the password of a pending sign-up gets email_unverified with its challenge
 
   const response = await logIn(server, email);
 
-  assertRefusal(response, 403, 'email_unverified');
+  assertError(response, 403, 'email_unverified');
   assert.equal(response.json().challengeId, challengeId);
 });
 
@@ -68,7 +68,7 @@ test("a stranger's unverified password never works after the real owner signs up
 
   const response = await logIn(server, email, { password: 'password of a stranger' });
 
-  assertRefusal(response, 401, 'credentials_invalid');
+  assertError(response, 401, 'credentials_invalid');
 });
 
 test("an email link does not activate a stranger's pending password", async () => {
@@ -113,7 +113,7 @@ test('signing in after signing up does not reveal that the address is registered
 
   const response = await logIn(server, user.email, { password: NEW_PASSWORD });
 
-  assertRefusal(response, 403, 'email_unverified');
+  assertError(response, 403, 'email_unverified');
 });
 
 test('a sign-up with a registered address leaves its password working', async () => {
@@ -129,7 +129,7 @@ test('a wrong password and an unknown address get the same response', async () =
   const known = await logIn(server, user.email, { password: NEW_PASSWORD });
   const unknown = await logIn(server, generateEmail());
 
-  assertRefusal(known, 401, 'credentials_invalid');
+  assertError(known, 401, 'credentials_invalid');
   assert.equal(unknown.body, known.body);
 });
 
@@ -137,7 +137,7 @@ test('returns 503 when the mail server is unreachable', async () => {
   const email = generateEmail();
   server.mailer.setFailure(email, 'server_unreachable');
 
-  assertRefusal(await postSignup({ email }), 503, 'service_unavailable');
+  assertError(await postSignup({ email }), 503, 'service_unavailable');
 });
 
 test('names the email field when the mailbox does not exist', async () => {

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { URI } from 'otpauth';
 import {
-  assertRefusal,
   getLastMail,
   logIn,
   NEW_PASSWORD,
@@ -13,6 +12,7 @@ import {
   verifyCode,
 } from '../support/accounts.js';
 import { startTestServer } from '../support/test-server.js';
+import { assertError } from '../support/vault-fixtures.js';
 
 const TOTP_PERIOD_MS = 30_000;
 
@@ -44,25 +44,25 @@ test('enabling needs a code made from the new secret', async () => {
   const user = await signUp(server);
   await user.post('/me/two-step/setup');
 
-  assertRefusal(await user.post('/me/two-step', { code: 'wrong' }), 401, 'two_step_code_invalid');
+  assertError(await user.post('/me/two-step', { code: 'wrong' }), 401, 'two_step_code_invalid');
 });
 
 test('setup cannot replace the secret while two-step verification is on', async () => {
   const user = await signUpWithTwoStep();
 
-  assertRefusal(await user.post('/me/two-step/setup'), 403, 'write_forbidden');
+  assertError(await user.post('/me/two-step/setup'), 403, 'write_forbidden');
 });
 
 test('the password alone gets two_step_required', async () => {
   const user = await signUpWithTwoStep();
 
-  assertRefusal(await logIn(server, user.email), 403, 'two_step_required');
+  assertError(await logIn(server, user.email), 403, 'two_step_required');
 });
 
 test('a wrong password does not reveal that two-step verification is on', async () => {
   const { email } = await signUpWithTwoStep();
 
-  assertRefusal(await logIn(server, email, { password: NEW_PASSWORD }), 401, 'credentials_invalid');
+  assertError(await logIn(server, email, { password: NEW_PASSWORD }), 401, 'credentials_invalid');
 });
 
 test('a TOTP code signs in once, even for simultaneous requests', async () => {
@@ -76,7 +76,7 @@ test('a TOTP code signs in once, even for simultaneous requests', async () => {
 test('the code that enabled two-step verification cannot be replayed', async () => {
   const user = await signUpWithTwoStep();
 
-  assertRefusal(await logInWithCode(user, user.usedCode), 401, 'two_step_code_invalid');
+  assertError(await logInWithCode(user, user.usedCode), 401, 'two_step_code_invalid');
 });
 
 test('a recovery code signs in once, in any case and spacing', async () => {
@@ -84,14 +84,14 @@ test('a recovery code signs in once, in any case and spacing', async () => {
   const typedCode = user.recoveryCodes[0].toLowerCase().replaceAll('-', ' ');
 
   assert.equal((await logInWithCode(user, typedCode)).statusCode, 200);
-  assertRefusal(await logInWithCode(user, typedCode), 401, 'two_step_code_invalid');
+  assertError(await logInWithCode(user, typedCode), 401, 'two_step_code_invalid');
 });
 
 test('ten wrong TOTP codes block TOTP but not recovery codes', async () => {
   const user = await signUpWithTwoStep();
   await repeat(10, () => logInWithCode(user, user.usedCode));
 
-  assertRefusal(await logInWithCode(user, user.nextCode), 429, 'rate_limited');
+  assertError(await logInWithCode(user, user.nextCode), 429, 'rate_limited');
   assert.equal((await logInWithCode(user, user.recoveryCodes[0])).statusCode, 200);
 });
 
@@ -100,7 +100,7 @@ test('an email link needs the second factor, and stays usable meanwhile', async 
   const proof = await requestCode(server, '/auth/email-link', { email: user.email });
 
   await repeat(5, async () => {
-    assertRefusal(await verifyCode(server, proof), 403, 'two_step_required');
+    assertError(await verifyCode(server, proof), 403, 'two_step_required');
   });
 
   const response = await verifyCode(server, { ...proof, twoStepCode: user.nextCode });
@@ -113,7 +113,7 @@ test('a password reset without the second factor changes nothing', async () => {
 
   await verifyCode(server, await requestCode(server, '/auth/password-reset', body));
 
-  assertRefusal(await logIn(server, email, { password: NEW_PASSWORD }), 401, 'credentials_invalid');
+  assertError(await logIn(server, email, { password: NEW_PASSWORD }), 401, 'credentials_invalid');
 });
 
 test('reauthentication needs the second factor', async () => {
@@ -121,7 +121,7 @@ test('reauthentication needs the second factor', async () => {
 
   const response = await user.post('/me/reauthenticate', { password: PASSWORD });
 
-  assertRefusal(response, 403, 'two_step_required');
+  assertError(response, 403, 'two_step_required');
 });
 
 test('after disabling, the password alone signs in', async () => {
