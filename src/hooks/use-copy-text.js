@@ -9,6 +9,6 @@ export function useCopyText() {
   const showToast = useToast();
   return async function copyText(text) {
     await clipboard.copyText(text);
-    showToast(t('settings.twoStep.copied'));
+    showToast(t('common.copied'));
   };
 }

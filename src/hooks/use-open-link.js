@@ -1,22 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useErrorDialog } from './use-dialog';
+import { useCopyText } from './use-copy-text';
+import { useConfirm } from './use-dialog';
 import { useAdapters } from './use-runtime';
-import { useToast } from './use-toast';
-
-export function useCopyText() {
-  const { t } = useTranslation();
-  const { clipboard } = useAdapters();
-  const showToast = useToast();
-  const showError = useErrorDialog();
-  return async function copyText(text) {
-    try {
-      await clipboard.copyText(text);
-      showToast(t('records.actions.copied'));
-    } catch (error) {
-      showError(error);
-    }
-  };
-}
 
 /** Returns `openLink(url, text)`, which offers to copy `text` if no app handles `url`. */
 export function useOpenLink() {

@@ -9,9 +9,7 @@ export function useRecordDeletion(deleteMutation) {
   const showError = useErrorDialog();
   const showToast = useToast();
   return async function deleteRecord(recordId, name) {
-    if (!(await confirmDelete(name))) {
-      return false;
-    }
+    if (!(await confirmDelete(name))) return false;
     try {
       await deleteMutation.mutateAsync(recordId);
       showToast(t('records.deleted'));

@@ -44,9 +44,7 @@ export function useRecordEditor({ form, draftKey, saveMutation, fetchLatestRecor
 
   async function compareWithLatestRecord({ baseValues, ...typedValues }) {
     const savedValues = await fetchLatestRecord();
-    if (!savedValues || savedValues.version === typedValues.version) {
-      return;
-    }
+    if (!savedValues || savedValues.version === typedValues.version) return;
     const fields = Object.keys(baseValues);
     const conflicts = getConflicts({ fields, baseValues, typedValues, savedValues });
     if (conflicts.length === 0) {

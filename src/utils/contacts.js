@@ -42,9 +42,7 @@ export function moveItem(items, index, offset) {
 /** "Sister · Executor"; a kind that adds nothing to the relation is left out. */
 export function getContactRoleText(t, { kind, relation }) {
   const kindName = t(`records.contactKinds.${kind}`);
-  if (!relation) {
-    return kindName;
-  }
+  if (!relation) return kindName;
   const isKindImplied =
     KINDS_IMPLIED_BY_RELATION.includes(kind) ||
     relation.toLowerCase().includes(kindName.toLowerCase());

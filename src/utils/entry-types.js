@@ -83,9 +83,7 @@ export function getEntryTypes(section) {
 
 /** Takes route parameters: an unknown `type` gives the first, an unknown `section` undefined. */
 export function createBlankEntry({ id, section, type }) {
-  if (!ENTRY_SECTIONS.includes(section)) {
-    return undefined;
-  }
+  if (!ENTRY_SECTIONS.includes(section)) return undefined;
   const types = getEntryTypes(section);
   return { id, section, type: types.includes(type) ? type : types[0] };
 }

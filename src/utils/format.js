@@ -66,9 +66,7 @@ export function formatDuration(durationSec) {
 
 /** "Anna, David and Sam". Hermes has no Intl.ListFormat. */
 export function formatList(t, items) {
-  if (items.length < 2) {
-    return items.join('');
-  }
+  if (items.length < 2) return items.join('');
   return t('common.list', { leading: items.slice(0, -1).join(', '), last: items.at(-1) });
 }
 

@@ -19,9 +19,7 @@ export function getPhoneUrl(text) {
   const match = Array.from((text ?? '').matchAll(PHONE_NUMBER)).find(
     ([number]) => toDialString(number).length >= MIN_DIGIT_COUNT,
   );
-  if (!match) {
-    return null;
-  }
+  if (!match) return null;
   const [, extension] = text.slice(match.index + match[0].length).match(EXTENSION) ?? [];
   return `tel:${toDialString(match[0])}${extension ? `,${extension}` : ''}`;
 }

@@ -91,9 +91,7 @@ export function getSearchTerms(queryText) {
 
 /** Returns the items that contain every term, those that have them all in the title first. */
 export function searchIndex(index, terms) {
-  if (terms.length === 0) {
-    return [];
-  }
+  if (terms.length === 0) return [];
   const containsTerms = (text) => terms.every((term) => text.includes(term));
   const matches = index.filter(({ normalizedText }) => containsTerms(normalizedText));
   return [

@@ -21,9 +21,7 @@ export function getSectionItems(section, { entries, contacts }) {
     entry,
   }));
 
-  if (contactItems.length === 0) {
-    return entryItems;
-  }
+  if (contactItems.length === 0) return entryItems;
   return [
     { id: 'contacts', heading: 'contacts', canReorder: isCallList && contactItems.length > 1 },
     ...contactItems,

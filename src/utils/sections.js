@@ -20,9 +20,7 @@ export const SECTION_APPEARANCE = {
 };
 
 export function getSectionRoute(vaultId, section) {
-  if (section === 'profile' || section === 'documents') {
-    return `/vault/${vaultId}/${section}`;
-  }
+  if (section === 'profile' || section === 'documents') return `/vault/${vaultId}/${section}`;
   return `/vault/${vaultId}/sections/${section}`;
 }
 

@@ -25,9 +25,7 @@ export default function CallOrderScreen() {
   const [movedIds, setMovedIds] = useState(null);
   const leaveScreen = useDiscardGuard(movedIds !== null);
 
-  if (!vault?.canEdit || !contacts.data) {
-    return <UnavailableScreen query={contacts} isReadOnly />;
-  }
+  if (!vault?.canEdit || !contacts.data) return <UnavailableScreen query={contacts} isReadOnly />;
   const callList = getCallList(movedIds ? applyCallOrder(contacts.data, movedIds) : contacts.data);
   const contactIds = callList.map(({ id }) => id);
 

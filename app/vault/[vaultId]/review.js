@@ -19,9 +19,7 @@ export default function ReviewScreen() {
   const content = useVaultContent(vaultId);
   const items = getReviewItems(content);
 
-  if (vault?.level !== 'owner') {
-    return <UnavailableScreen query={content} isReadOnly />;
-  }
+  if (vault?.level !== 'owner') return <UnavailableScreen query={content} isReadOnly />;
   return (
     <ListScreen
       title={t('records.review.title')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useIsLocked } from '../../hooks/use-app-lock';
 import { useAdapters } from '../../hooks/use-runtime';
 import { formatLongDate } from '../../utils/format';
 import { Field } from './Field';
@@ -14,6 +15,7 @@ export function DateField({ control, name, label, hint, maximumDate }) {
   const { t } = useTranslation();
   const { DatePicker } = useAdapters();
   const { field, fieldState } = useController({ control, name });
+  const isLocked = useIsLocked();
   const [isOpen, setIsOpen] = useState(false);
 
   function openPicker() {
@@ -45,7 +47,7 @@ export function DateField({ control, name, label, hint, maximumDate }) {
           />
         )}
       </InputFrame>
-      {isOpen && (
+      {isOpen && !isLocked && (
         <DatePicker
           value={field.value ?? null}
           maximumDate={maximumDate}

@@ -2,6 +2,7 @@ import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLocked } from '../../hooks/use-app-lock';
 import { useTheme } from '../../hooks/use-theme';
 import { spacing } from '../../theme';
 
@@ -10,8 +11,11 @@ export function ModalOverlay({ justifyContent, label, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A Modal is a window of its own, so the lock screen cannot cover it.
+  const isLocked = useIsLocked();
   return (
     <Modal
+      visible={!isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

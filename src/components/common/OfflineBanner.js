@@ -18,9 +18,7 @@ export function OfflineBanner({ message }) {
   const isLargeText = useIsLargeText();
   useAnnouncement(isOnline ? null : t('common.offline.title'));
 
-  if (isOnline) {
-    return null;
-  }
+  if (isOnline) return null;
   const savedMessage = savedAt
     ? t('common.offline.savedAt', { dateTime: formatDateTime(t, savedAt) })
     : t('common.offline.saved');

@@ -11,9 +11,7 @@ export function QueryState({ query, children = null }) {
   const isConnected = useIsConnected();
   const { isRefreshing, refresh } = useRefresh();
 
-  if (query.data !== undefined || !(query.isPending || query.error)) {
-    return children;
-  }
+  if (query.data !== undefined || !(query.isPending || query.error)) return children;
   if (!isConnected) {
     return (
       <EmptyState
@@ -24,8 +22,6 @@ export function QueryState({ query, children = null }) {
       />
     );
   }
-  if (query.error && !isRefreshing) {
-    return <ErrorState error={query.error} onRetry={refresh} />;
-  }
+  if (query.error && !isRefreshing) return <ErrorState error={query.error} onRetry={refresh} />;
   return <ListSkeleton />;
 }

@@ -15,9 +15,7 @@ export function SwipeToDelete({ name, onDelete, children }) {
   const swipeableRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  if (!onDelete) {
-    return children;
-  }
+  if (!onDelete) return children;
 
   function handleDelete() {
     swipeableRef.current?.close();

@@ -29,9 +29,7 @@ export function TextField({
 
   function validateText(value) {
     const text = value ?? '';
-    if (requiredMessage && text.trim() === '') {
-      return requiredMessage;
-    }
+    if (requiredMessage && text.trim() === '') return requiredMessage;
     const excessCount = countCodePoints(text) - maxLength;
     if (excessCount > 0) {
       return t('common.form.tooLong', { count: excessCount, maxLength: formatNumber(maxLength) });

@@ -28,9 +28,7 @@ export function ToastProvider({ children }) {
   );
 
   useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
+    if (!toast) return undefined;
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useMessages } from '../../hooks/use-messages';
+import { getPlanStatus } from '../../utils/emergency-plan';
 import { getNextSteps } from '../../utils/next-steps';
 import { getReviewItems } from '../../utils/review';
 import { ListRow } from '../common/ListRow';
@@ -14,14 +16,15 @@ export function NextSteps({ vaultId, content, shares }) {
   const { t } = useTranslation();
   const router = useRouter();
   const steps = getNextSteps(vaultId, content, shares);
+  const { data: messages = [] } = useMessages(vaultId);
+  // EmergencyNotices already warns about the invitations that the emergency plan depends on.
+  const { unacceptedShares } = getPlanStatus(shares, messages);
   const pendingShares = shares.filter(
-    ({ status, inviteOnAccess }) => status === 'pending' && !inviteOnAccess,
+    (share) => share.status === 'pending' && !unacceptedShares.includes(share),
   );
   const reviewItems = getReviewItems(content);
 
-  if (steps.length + pendingShares.length + reviewItems.length === 0) {
-    return null;
-  }
+  if (steps.length + pendingShares.length + reviewItems.length === 0) return null;
   return (
     <>
       <SectionHeading title={t('home.nextSteps')} />

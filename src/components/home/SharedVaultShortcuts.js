@@ -28,9 +28,7 @@ export function SharedVaultShortcuts({ isProminent = false }) {
       open: () => router.push(`/vault/${id}${sections.length > 0 ? '/emergency-summary' : ''}`),
     }));
 
-  if (links.length + pendingInvitations.length === 0) {
-    return null;
-  }
+  if (links.length + pendingInvitations.length === 0) return null;
   const cardLinks = links.filter(({ hasSummary }) => isProminent && hasSummary);
   const rowLinks = links.filter((link) => !cardLinks.includes(link));
   return (

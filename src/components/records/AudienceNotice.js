@@ -12,9 +12,7 @@ export function AudienceNotice({ vaultId, section }) {
   const { data: shares } = useShares();
   const { data: accessRequests } = useAccessRequests(vaultId);
 
-  if (!isOwner || !shares) {
-    return null;
-  }
+  if (!isOwner || !shares) return null;
   return (
     <Notice icon="people-outline" message={getAudienceText(t, section, shares, accessRequests)} />
   );

@@ -9,9 +9,7 @@ import { ScrollScreen } from '../common/ScrollScreen';
 import { SectionHeading } from '../common/SectionHeading';
 
 function formatValue(t, field, value) {
-  if (!value) {
-    return t('records.conflict.empty');
-  }
+  if (!value) return t('records.conflict.empty');
   const formatters = {
     type: () => t(`records.entryTypes.${value}.name`),
     kind: () => t(`records.contactKinds.${value}`),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveContact } from '../../hooks/use-contacts';
 import { useRecordForm } from '../../hooks/use-record-editor';
 import { CONTACT_KINDS_BY_SECTION } from '../../utils/contacts';
+import { isEmail } from '../../utils/credentials';
 import { ChipField } from '../common/ChipField';
 import { TextField } from '../common/TextField';
 import { CopyContactChips } from './CopyContactChips';
@@ -10,7 +11,6 @@ import { LimitNotice } from './LimitNotice';
 import { RecordEditor } from './RecordEditor';
 
 const FORM_FIELDS = ['kind', 'name', 'relation', 'phone', 'email', 'notes'];
-const OPTIONAL_EMAIL = /^\s*([^\s@]+@[^\s@]+\.[^\s@.]+)?\s*$/;
 
 export function ContactEditor({ vaultId, contact, contactsQuery }) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export function ContactEditor({ vaultId, contact, contactsQuery }) {
       <TextField {...getFieldProps('phone')} />
       <TextField
         {...getFieldProps('email')}
-        validate={(email) => OPTIONAL_EMAIL.test(email) || t('records.form.emailInvalid')}
+        validate={(email) => !email.trim() || isEmail(email) || t('records.form.emailInvalid')}
       />
       <TextField {...getFieldProps('notes')} placeholder={t('records.form.contactNotesPrompt')} />
     </RecordEditor>

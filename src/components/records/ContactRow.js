@@ -14,9 +14,7 @@ export function ContactRow({ contact, position }) {
   const router = useRouter();
   const openContact = () => router.push(getRecordRoute(contact.vaultId, 'contact', contact.id));
 
-  if (contact.isDamaged) {
-    return <DamagedRow onPress={openContact} />;
-  }
+  if (contact.isDamaged) return <DamagedRow onPress={openContact} />;
   return (
     <ListRow
       leading={

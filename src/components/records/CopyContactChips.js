@@ -23,9 +23,7 @@ export function CopyContactChips({ form, contacts, section }) {
     }
   }
 
-  if (!isBlank || copyableContacts.length === 0) {
-    return null;
-  }
+  if (!isBlank || copyableContacts.length === 0) return null;
   return (
     <Field label={t('records.form.copyContact')}>
       <ChipGroup>

@@ -14,9 +14,7 @@ export function EntryRow({ entry }) {
   const router = useRouter();
   const openEntry = () => router.push(getRecordRoute(entry.vaultId, 'entry', entry.id));
 
-  if (entry.isDamaged) {
-    return <DamagedRow onPress={openEntry} />;
-  }
+  if (entry.isDamaged) return <DamagedRow onPress={openEntry} />;
   // A pet's institution is its vet, which would read as a description of the pet.
   const details =
     entry.type !== 'pet' &&

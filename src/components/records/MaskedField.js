@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCopyText } from '../../hooks/use-open-link';
+import { useCopyText } from '../../hooks/use-copy-text';
 import { useAdapters } from '../../hooks/use-runtime';
 import { maskAccountRef } from '../../utils/account-numbers';
 import { DetailField } from '../common/DetailField';

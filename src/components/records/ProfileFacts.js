@@ -13,9 +13,7 @@ export function ProfileFacts({ profile, group, canEdit }) {
   const { t } = useTranslation();
   const fields = getFilledProfileFields(profile, GROUP_FIELDS[group]);
 
-  if (fields.length === 0 && !canEdit) {
-    return null;
-  }
+  if (fields.length === 0 && !canEdit) return null;
   return (
     <>
       <SectionHeading title={t(`records.profile.${group}.heading`)} />

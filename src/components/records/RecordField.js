@@ -15,9 +15,7 @@ export function RecordField({ field, label, value, name }) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
 
-  if (field === 'accountRef') {
-    return <MaskedField label={label} value={value} />;
-  }
+  if (field === 'accountRef') return <MaskedField label={label} value={value} />;
   const link = LINK_FIELDS[field];
   const url = link?.getUrl(value);
   const action = url

@@ -22,9 +22,7 @@ export function Suggestions({ vaultId, section, content, isSectionEmpty }) {
     })),
   ];
 
-  if (suggestions.length === 0) {
-    return null;
-  }
+  if (suggestions.length === 0) return null;
   return (
     <>
       <SectionHeading

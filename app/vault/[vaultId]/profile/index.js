@@ -25,9 +25,7 @@ export default function ProfileScreen() {
   const content = useVaultContent(vaultId);
   const { profile } = content;
 
-  if (!vault || !profile) {
-    return <UnavailableScreen query={content} />;
-  }
+  if (!vault || !profile) return <UnavailableScreen query={content} />;
   const { canEdit } = vault;
   const title = t('sections.profile.title');
   const hasFacts = getFilledProfileFields(profile).length > 0;

@@ -3,6 +3,7 @@ export default {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  copied: 'Copied',
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}',
   done: 'Done',

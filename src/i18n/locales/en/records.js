@@ -88,7 +88,6 @@ export default {
     show: 'Show {{label}}',
     hide: 'Hide {{label}}',
     copy: 'Copy {{label}}',
-    copied: 'Copied',
     linkFailedTitle: 'This phone can’t open that',
     linkFailedMessage: 'You can copy it and use it elsewhere: {{text}}',
     copyLink: 'Copy',

@@ -36,7 +36,6 @@ export default {
     noAuthenticator: 'No authenticator app opened. Install one, or type the key below into it.',
     key: 'Or type this key into it',
     copyKey: 'Copy the key',
-    copied: 'Copied',
     codeStep: '2. Enter the code that it shows',
     codeHint: 'The 6 digits change every 30 seconds.',
     turnOn: 'Turn on',
