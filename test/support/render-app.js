@@ -18,13 +18,15 @@ configure({ asyncUtilTimeout: 15_000 });
 
 /**
  * Starts the app at `location`, signed in as `user` (from createUser) when one is given.
- * Passing an earlier call's `adapters` restarts the app on the same device.
+ * Passing an earlier call's `adapters` restarts the app on the same device. `overrides` replaces
+ * route components by path.
  */
 export async function renderApp({
   user,
   location = '/',
   adapters = createFakeAdapters(),
   apiUrl = API_URL,
+  overrides = {},
 } = {}) {
   if (user) {
     const encryptionKey = await adapters.crypto.generateKey();
@@ -35,7 +37,7 @@ export async function renderApp({
   const runtime = createRuntime({ adapters, apiUrl });
   const { unmount } = render(
     <RuntimeContext value={runtime}>
-      <ExpoRoot context={getMockContext({ appDir: './app', overrides: {} })} location={location} />
+      <ExpoRoot context={getMockContext({ appDir: './app', overrides })} location={location} />
     </RuntimeContext>,
   );
   await screen.findAllByRole('heading');

@@ -1,5 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+require('react-native-reanimated/mock').useReducedMotion = () => true;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// Real HTTP responses update the tree at any time, which act() cannot enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
