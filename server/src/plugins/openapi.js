@@ -5,17 +5,20 @@ import { ErrorBody } from '../schemas.js';
 
 const ERROR_RESPONSES = { '4xx': Type.Ref('Error'), '5xx': Type.Ref('Error') };
 
-function addSharedSchemaParts(route) {
-  route.schema = {
-    ...route.schema,
-    ...(route.config?.isPublic && { security: [] }),
-    response: { ...route.schema?.response, ...ERROR_RESPONSES },
+/** Documents what the error handler and the authentication hook add to every route. */
+function describeRoute({ url, schema, route }) {
+  return {
+    url,
+    schema: {
+      ...schema,
+      ...(route.config?.isPublic && { security: [] }),
+      response: { ...schema?.response, ...ERROR_RESPONSES },
+    },
   };
 }
 
 /** Collects the route schemas; `app.swagger()` returns the document. No route serves it. */
 async function openapi(app) {
-  app.addHook('onRoute', addSharedSchemaParts);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -23,6 +26,7 @@ async function openapi(app) {
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },
+    transform: describeRoute,
     convertConstToEnum: false,
     refResolver: { buildLocalReference: (schema) => schema.$id },
   });
