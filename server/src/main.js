@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import underPressure from '@fastify/under-pressure';
 import closeWithGrace from 'close-with-grace';
 import { createSmtpMailer } from './adapters/smtp-mailer.js';
@@ -12,6 +13,7 @@ import { runCommand } from './run-command.js';
 import { loadSettings } from './settings.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const POLL_INTERVAL_MS = 100;
 const MAX_EVENT_LOOP_DELAY_MS = 1000;
 
 function getStorageOptions({ storageDirectory, s3Endpoint, s3Bucket, s3AccessKey, s3SecretKey }) {
@@ -19,6 +21,20 @@ function getStorageOptions({ storageDirectory, s3Endpoint, s3Bucket, s3AccessKey
   return {
     s3: { endpoint: s3Endpoint, bucket: s3Bucket, accessKey: s3AccessKey, secretKey: s3SecretKey },
   };
+}
+
+/** Compiling the route schemas blocks the event loop, which would count as overload. */
+async function waitUntilReady(app) {
+  await app.ready();
+  do await setTimeout(POLL_INTERVAL_MS);
+  while (app.isUnderPressure());
+}
+
+/** `app.close()` closes idle connections once, and would then wait for those that become idle. */
+async function closeApp(app) {
+  const timer = setInterval(() => app.server.closeIdleConnections(), POLL_INTERVAL_MS);
+  await app.close();
+  clearInterval(timer);
 }
 
 async function startServer() {
@@ -34,13 +50,14 @@ async function startServer() {
 
   const app = buildApp(dependencies);
   app.register(underPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
-  await app.listen({ host: settings.host, port: settings.port });
+  await waitUntilReady(app);
   const jobRunner = await startJobRunner({ pool: database.ownerPool, logger, dependencies });
+  await app.listen({ host: settings.host, port: settings.port });
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.error({ err }, 'Shutting down after an unhandled error');
     else logger.info({ signal }, 'Shutting down');
-    await Promise.all([app.close(), jobRunner.stop()]);
+    await Promise.all([closeApp(app), jobRunner.stop()]);
     mailer.close();
     await database.close();
   });

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { SECTION_LABELS } from './labels.js';
 
 const MAX_VISIBLE_CHARACTERS = 4;
@@ -13,9 +14,15 @@ export function maskAccountNumber(accountRef) {
   );
 }
 
+// Constructing a formatter costs far more than using one.
+const dateFormats = new LRUCache({
+  max: 20,
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('en-US', { dateStyle: 'long', timeZone }),
+});
+
 /** The default time zone keeps a YYYY-MM-DD `date` on its own day. */
 export function formatDate(date, timeZone = 'UTC') {
-  return new Date(date).toLocaleDateString('en-US', { dateStyle: 'long', timeZone });
+  return dateFormats.memo(timeZone).format(new Date(date));
 }
 
 export function formatSectionList(sections) {

@@ -1,14 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-
-import { create as createFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
-
-const require = createRequire(import.meta.url);
-const readFontFile = (weight) =>
-  readFileSync(require.resolve(`source-sans/TTF/SourceSans3-${weight}.ttf`));
-const FONT_FILES = { regular: readFontFile('Regular'), semibold: readFontFile('Semibold') };
-const SUPPORTED_CODE_POINTS = new Set(createFont(FONT_FILES.regular).characterSet);
+import { FONTS } from './pdf-fonts.js';
 
 export const REPLACEMENT_GLYPH = '□';
 export const COLORS = { text: '#1A1A1A', muted: '#565B5B', accent: '#874669', rule: '#C4C7C7' };
@@ -38,7 +29,7 @@ export class PdfWriter {
       lang: 'en',
       info: { Title: title, Creator: 'Family Legacy Vault' },
     });
-    Object.entries(FONT_FILES).forEach(([name, file]) => this.pdf.registerFont(name, file));
+    Object.entries(FONTS).forEach(([name, font]) => this.pdf.registerFont(name, font));
   }
 
   get y() {
@@ -56,8 +47,8 @@ export class PdfWriter {
       .replace(/\r\n?|[\u2028\u2029]/g, '\n')
       .replaceAll('\t', '    ')
       .replace(/\p{Default_Ignorable_Code_Point}/gu, '');
-    return normalized.replace(/[^\n]/gu, (character) => {
-      if (SUPPORTED_CODE_POINTS.has(character.codePointAt(0))) return character;
+    return normalized.replace(/[^\n -~]/gu, (character) => {
+      if (FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0))) return character;
       this.hasReplacedCharacters = true;
       return REPLACEMENT_GLYPH;
     });

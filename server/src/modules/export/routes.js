@@ -3,6 +3,7 @@ import { createFieldError } from '../../errors.js';
 import { Enum, IdParams } from '../../schemas.js';
 import { BinaryResponse } from '../files/schemas.js';
 import { createAccessSummaryPdf } from './access-summary-pdf.js';
+import { formatDate } from './formatting.js';
 import { createPdfExport } from './pdf-export.js';
 import { readAccessSummary, readVaultSnapshot } from './service.js';
 import { createZipExport } from './zip-export.js';
@@ -38,7 +39,7 @@ const ExportQuery = Type.Object({
 
 function checkTimeZone(timeZone) {
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
+    formatDate(Date.now(), timeZone);
   } catch {
     throw createFieldError('timeZone', 'format', 'timeZone must be an IANA time zone name');
   }
