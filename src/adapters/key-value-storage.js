@@ -6,10 +6,5 @@ export const keyValueStorage = {
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   removeItem: (key) => AsyncStorage.removeItem(key),
   getAllKeys: () => AsyncStorage.getAllKeys(),
-  async multiRemove(keys) {
-    // Android's implementation rejects an empty list.
-    if (keys.length > 0) {
-      await AsyncStorage.multiRemove(keys);
-    }
-  },
+  multiRemove: (keys) => AsyncStorage.multiRemove(keys),
 };
