@@ -1,10 +1,5 @@
-import {
-  createOpenAppAction,
-  formatDeadline,
-  formatName,
-  formatNameWithEmail,
-  formatSections,
-} from './phrases.js';
+import { formatSectionList } from '../section-labels.js';
+import { createOpenAppAction, formatDeadline, formatName, formatNameWithEmail } from './phrases.js';
 import { renderEmail } from './render-email.js';
 
 const HOW_TO_STOP = 'If you don’t want this, open the app and stop the request. It takes one tap.';
@@ -76,7 +71,7 @@ export function renderAccessOpenedEmail({ recipient, owner, appUrl }) {
   const { emergencySections } = recipient.share;
   return renderNotice(appUrl, `Emergency access to ${formatName(owner)}’s vault is open`, [
     emergencySections.length > 0
-      ? `${formatName(owner)} chose these sections for you: ${formatSections(emergencySections)}. You can read them now, under Shared With Me.`
+      ? `${formatName(owner)} chose these sections for you: ${formatSectionList(emergencySections)}. You can read them now, under Shared With Me.`
       : `The people in ${formatName(owner)}’s emergency plan can now read the sections chosen for them. The sections you can see haven’t changed.`,
     recipient.hasReleasedMessage &&
       'There is also a personal message for you. Open it whenever you’re ready.',

@@ -1,17 +1,12 @@
-import {
-  createOpenAppAction,
-  formatDeadline,
-  formatName,
-  formatNameWithEmail,
-  formatSections,
-} from './phrases.js';
+import { formatSectionList } from '../section-labels.js';
+import { createOpenAppAction, formatDeadline, formatName, formatNameWithEmail } from './phrases.js';
 import { renderEmail } from './render-email.js';
 
 function describeLevel({ level, sections }) {
   return {
     full: 'You will be able to read every section, and help by adding and editing.',
     view: 'You will be able to read every section.',
-    limited: `You will be able to read: ${formatSections(sections)}.`,
+    limited: `You will be able to read: ${formatSectionList(sections)}.`,
     messages_only: 'You will receive any personal messages that are released to you.',
   }[level];
 }

@@ -3,6 +3,7 @@ import { shares } from '../db/schema/shares.js';
 import {
   issueInvitation,
   markInvitationSent,
+  REISSUABLE_STATUSES,
   sendInvitation,
 } from '../modules/shares/invitation-delivery.js';
 import { findVaultOwner } from '../modules/vaults/vault-lifecycle.js';
@@ -37,7 +38,7 @@ async function renewInvitation(dependencies, { shareId }) {
       and(
         eq(shares.id, shareId),
         eq(shares.inviteOnAccess, true),
-        inArray(shares.status, ['pending', 'declined']),
+        inArray(shares.status, REISSUABLE_STATUSES),
         sql`is_access_open(${shares.vaultId})`,
       ),
     )

@@ -68,6 +68,17 @@ describe('access after a death', () => {
     assert.equal((await getLatestRequest(owner, vaultId)).confirmedAt, null);
   });
 
+  test('keeps a letter delivered when its confirmer is revoked after the deadline', async () => {
+    const { owner, recipient, letter, confirmUrl, vaultId } = await createDeathRequest();
+    const confirmer = await createGrantee(server, owner);
+    await confirmer.post(confirmUrl);
+    await advanceDays(server, vaultId, 7);
+
+    await owner.delete(`/shares/${confirmer.share.id}`);
+
+    assert.deepEqual(await listMessageIds(recipient), [letter.id]);
+  });
+
   test('hides a delivered letter that the owner makes private', async () => {
     const { owner, recipient, letter, vaultId } = await createDeathRequest();
     await advanceDays(server, vaultId, 37);

@@ -133,3 +133,14 @@ test("escapes markup in the owner's label", async () => {
   assert.match(html, /&lt;b&gt;Pat/);
   assert.doesNotMatch(html, /<b>/);
 });
+
+test("refuses a vault's 101st invitation of a day, and keeps the last link valid", async () => {
+  const { owner, invitee } = await createInvitation();
+  const resendUrl = `/shares/${invitee.share.id}/resend`;
+  for (let count = 1; count < 100; count++) getBody(await owner.post(resendUrl));
+
+  assertError(await owner.post(resendUrl), 429, 'rate_limited');
+
+  const token = getInvitationToken(server, invitee.email);
+  assert.equal((await invitee.post('/shares/accept', { token })).statusCode, 200);
+});

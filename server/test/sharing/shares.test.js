@@ -117,6 +117,16 @@ test('refuses a new address for an accepted share', async () => {
   assert.deepEqual(getBody(response, 400).fields, { inviteEmail: 'readOnly' });
 });
 
+test('refuses a new address for a revoked share', async () => {
+  const owner = await server.createUser();
+  const { share } = await createGrantee(server, owner);
+  await owner.delete(`/shares/${share.id}`);
+
+  const response = await owner.put(`/shares/${share.id}`, { inviteEmail: generateEmail() });
+
+  assert.deepEqual(getBody(response, 400).fields, { inviteEmail: 'readOnly' });
+});
+
 test('hides a section as soon as the share is narrowed', async () => {
   const owner = await server.createUser();
   const grantee = await createGrantee(server, owner);

@@ -3,6 +3,9 @@ import { generateToken, hashToken } from '../../crypto/tokens.js';
 import { shares } from '../../db/schema/shares.js';
 import { renderInvitationEmail } from '../../emails/sharing-emails.js';
 
+/** The statuses of a share whose invitation was neither accepted nor withdrawn. */
+export const REISSUABLE_STATUSES = ['pending', 'declined'];
+
 /** @returns A new token, and the share columns that make it the only valid one for 14 days. */
 export function issueInvitation() {
   const token = generateToken();

@@ -1,9 +1,13 @@
 import Type from 'typebox';
 import { MailError } from '../../emails/mail-error.js';
 import { IdParams, NoContent } from '../../schemas.js';
+import { defineCounter, enforceRateLimit } from '../accounts/rate-limits.js';
 import { markInvitationSent, sendInvitation } from './invitation-delivery.js';
 import { NewShare, Share, ShareUpdate } from './schemas.js';
 import { createShare, listShares, resendInvitation, revokeShare, updateShare } from './service.js';
+
+const MAX_INVITATIONS_PER_DAY = 100;
+const DAY_SEC = 24 * 60 * 60;
 
 /** @returns The share, whose `emailStatus` says whether the mail server took the invitation. */
 async function deliverInvitation(request, invitation) {
@@ -18,6 +22,20 @@ async function deliverInvitation(request, invitation) {
   return { ...invitation.share, emailStatus: 'sent' };
 }
 
+/** Commits `change(tx)` and mails the invitation that it issues, if any. */
+async function applyShareChange(request, change) {
+  const result = await request.runTransaction(async (tx) => {
+    const { share, owner, token } = await change(tx);
+    if (token) {
+      // An invitation goes to any address. A refusal here rolls the new token back.
+      const counter = defineCounter('invitations', share.vaultId, DAY_SEC);
+      await enforceRateLimit(request.server.database.ownerDb, counter, MAX_INVITATIONS_PER_DAY);
+    }
+    return { share, owner, token };
+  });
+  return result.token ? deliverInvitation(request, result) : result.share;
+}
+
 export default async function shareRoutes(app) {
   const { keyring } = app;
   app.addSchema(Share);
@@ -30,10 +48,8 @@ export default async function shareRoutes(app) {
   app.post('/shares', {
     schema: { operationId: 'createShare', body: NewShare, response: { 201: Type.Ref('Share') } },
     async handler(request, reply) {
-      const invitation = await request.runTransaction((tx) =>
-        createShare(tx, keyring, request.body),
-      );
-      return reply.code(201).send(await deliverInvitation(request, invitation));
+      const share = await applyShareChange(request, (tx) => createShare(tx, keyring, request.body));
+      return reply.code(201).send(share);
     },
   });
 
@@ -44,12 +60,8 @@ export default async function shareRoutes(app) {
       body: ShareUpdate,
       response: { 200: Type.Ref('Share') },
     },
-    async handler(request) {
-      const result = await request.runTransaction((tx) =>
-        updateShare(tx, keyring, request.params.id, request.body),
-      );
-      return result.token ? deliverInvitation(request, result) : result.share;
-    },
+    handler: (request) =>
+      applyShareChange(request, (tx) => updateShare(tx, keyring, request.params.id, request.body)),
   });
 
   app.post('/shares/:id/resend', {
@@ -58,12 +70,8 @@ export default async function shareRoutes(app) {
       params: IdParams,
       response: { 200: Type.Ref('Share') },
     },
-    async handler(request) {
-      const invitation = await request.runTransaction((tx) =>
-        resendInvitation(tx, keyring, request.params.id),
-      );
-      return deliverInvitation(request, invitation);
-    },
+    handler: (request) =>
+      applyShareChange(request, (tx) => resendInvitation(tx, keyring, request.params.id)),
   });
 
   app.delete('/shares/:id', {

@@ -7,7 +7,7 @@ import { callFunction } from '../../db/queries.js';
 import { shares } from '../../db/schema/shares.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { decryptRecords, lockWritableRow } from '../records/versioned-records.js';
-import { issueInvitation } from './invitation-delivery.js';
+import { issueInvitation, REISSUABLE_STATUSES } from './invitation-delivery.js';
 
 // A function that issues an invitation returns `{share, owner, token}`. The route mails it after
 // the commit, so that a share stays pending when the mail server is down.
@@ -120,8 +120,13 @@ export async function updateShare(tx, keyring, id, changes) {
   const row = await lockWritableRow(tx, shares, id);
   const share = { ...(await getShare(tx, keyring, id)), ...changes };
   if (share.inviteEmail !== row.inviteEmail) {
-    if (row.status === 'accepted') {
-      throw createFieldError('inviteEmail', 'readOnly', 'An accepted share keeps its inviteEmail');
+    // Any other share would pass its person's letters and emergency rights to the new address.
+    if (!REISSUABLE_STATUSES.includes(row.status)) {
+      throw createFieldError(
+        'inviteEmail',
+        'readOnly',
+        `A share with status ${row.status} keeps its inviteEmail`,
+      );
     }
     return writeInvitation(tx, keyring, await getOwner(tx), share);
   }
@@ -135,7 +140,7 @@ export async function updateShare(tx, keyring, id, changes) {
 
 export async function resendInvitation(tx, keyring, id) {
   const { status } = await lockWritableRow(tx, shares, id);
-  if (status !== 'pending' && status !== 'declined') {
+  if (!REISSUABLE_STATUSES.includes(status)) {
     throw new ApiError('write_forbidden', `A share with status ${status} cannot be resent`);
   }
   return writeInvitation(tx, keyring, await getOwner(tx), await getShare(tx, keyring, id));
