@@ -24,6 +24,8 @@ export function createApiClient({ apiUrl, httpAdapter, getToken, isConnected, on
     timeout: TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     adapter: httpAdapter,
+    // axios would label a POST without a body as a form, which the API refuses.
+    headers: { 'Content-Type': 'application/json' },
   });
 
   function rejectCall(error, config) {
