@@ -38,7 +38,7 @@ export default function SharingScreen() {
         />
       }
       listFooter={
-        vault && (
+        query.data && (
           <>
             <PlanLinks vault={vault} shares={shares} />
             {endedShares.length > 0 && <SectionHeading title={t('sharing.ended')} />}

@@ -13,7 +13,8 @@ export function useConfirmedAction() {
     try {
       await action();
     } catch (error) {
-      await showError(error);
+      // This code arrives here only after the user has dismissed the reauthentication prompt.
+      if (error.code !== 'reauthentication_required') await showError(error);
     }
   };
 }

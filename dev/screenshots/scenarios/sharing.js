@@ -133,7 +133,7 @@ export const scenarios = {
   },
 
   async 'shared vaults'({ openApp, capture }) {
-    const { anna } = await devApi.post('/dev/sample-family');
+    const { anna } = await devApi.post('/dev/sample-family', {});
     const [aunt, george] = await Promise.all([createUser(LONG_LABEL), createUser('George')]);
     const inviteEmail = anna.user.email;
     await createInvitation(aunt, { inviteEmail, level: 'messages_only' });

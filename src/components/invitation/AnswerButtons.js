@@ -16,7 +16,7 @@ export function AnswerButtons({ invitation, reference }) {
 
   async function acceptInvitation() {
     await answerInvitation.mutateAsync('accept');
-    showToast(t('invitation.accepted', { name }));
+    showToast(t('invitation.accepted'));
     router.replace(`/vault/${invitation.vaultId}`);
   }
 

@@ -14,7 +14,7 @@ export function SignInButtons({ email }) {
       />
       <Button
         variant="secondary"
-        label={t('invitation.signedOut.signIn')}
+        label={t('invitation.signIn')}
         onPress={() => router.replace({ pathname: '/sign-in', params: { email } })}
       />
     </>

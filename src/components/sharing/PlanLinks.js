@@ -1,5 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useLatestActivity } from '../../hooks/use-activity';
+import { formatActivity } from '../../utils/activity';
 import { getRequesters } from '../../utils/emergency-plan';
 import { formatLabels } from '../../utils/share-text';
 import { ListRow } from '../common/ListRow';
@@ -9,6 +11,7 @@ import { SectionHeading } from '../common/SectionHeading';
 export function PlanLinks({ vault, shares }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const latestActivity = useLatestActivity(vault.id);
   const requesters = getRequesters(shares);
   const planSummary =
     requesters.length > 0
@@ -32,7 +35,9 @@ export function PlanLinks({ vault, shares }) {
           icon="list-outline"
           color="violet"
           title={t('sharing.plan.activity')}
-          subtitle={t('sharing.plan.activityHint')}
+          subtitle={
+            latestActivity ? formatActivity(t, latestActivity) : t('sharing.plan.activityHint')
+          }
           onPress={() => router.push(`/vault/${vault.id}/activity`)}
         />
       </RowGroup>

@@ -4,10 +4,10 @@ import { AppText } from '../common/AppText';
 import { ShareStatusBadge } from './ShareStatusBadge';
 
 /** The status is beside the name, so that the email below keeps the full width. */
-export function ShareName({ share, ...textProps }) {
+export function ShareName({ share }) {
   return (
     <View style={styles.row}>
-      <AppText variant="bodyStrong" style={styles.name} {...textProps}>
+      <AppText variant="bodyStrong" style={styles.name}>
         {share.label}
       </AppText>
       <View>
@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
 });

@@ -5,7 +5,6 @@ import { useMessages } from '../../hooks/use-messages';
 import { getActiveRequests } from '../../utils/access-requests';
 import { Badge } from '../common/Badge';
 import { EmptyState } from '../common/EmptyState';
-import { IconButton } from '../common/IconButton';
 import { QueryState } from '../common/QueryState';
 import { RowGroup } from '../common/RowGroup';
 import { ScrollScreen } from '../common/ScrollScreen';
@@ -13,6 +12,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { SummaryCard } from '../common/SummaryCard';
 import { RequestRow } from '../emergency/RequestRow';
 import { ReceivedMessages } from '../messages/ReceivedMessages';
+import { SearchButton } from '../records/SearchButton';
 import { SectionGrid } from '../records/SectionGrid';
 import { LeaveVaultButton } from './LeaveVaultButton';
 import { SharedVaultLinks } from './SharedVaultLinks';
@@ -26,13 +26,6 @@ export function SharedVaultHome({ vault }) {
   const hasSections = vault.sections.length > 0;
   const canAsk = vault.canRequestAccess && activeRequests.length === 0;
 
-  const searchButton = (
-    <IconButton
-      icon="search"
-      label={t('sharing.vault.search')}
-      onPress={() => router.push(`/vault/${vault.id}/search`)}
-    />
-  );
   const accessBadge = vault.canEdit ? (
     <Badge icon="pencil" color="success" label={t('sharing.vault.canEdit')} />
   ) : (
@@ -43,7 +36,7 @@ export function SharedVaultHome({ vault }) {
     <ScrollScreen
       isRefreshable
       title={t('sharing.vault.title', { name: vault.ownerLabel })}
-      headerAction={hasSections && searchButton}
+      headerAction={hasSections && <SearchButton vaultId={vault.id} />}
     >
       {hasSections && (
         <SummaryCard

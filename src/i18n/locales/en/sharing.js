@@ -37,7 +37,7 @@ export default {
   plan: {
     heading: 'Your plan',
     activity: 'Activity',
-    activityHint: 'Who changed or downloaded what',
+    activityHint: 'Who changed or saved what',
   },
   form: {
     inviteTitle: 'Invite someone',
@@ -117,7 +117,7 @@ export default {
     emptyMessage: 'When someone invites {{email}}, the invitation will be waiting here.',
     emptyAction: 'Check for invitations',
     invitedBy: '{{name}} invited you',
-    openInvitation: 'Open the invitation and answer by {{date}}',
+    openInvitation: 'Answer by {{date}}',
     dismiss: 'Dismiss',
     dismissLabel: 'Dismiss {{name}}’s vault',
     startHereLabel: 'Start here, {{name}}’s vault',
@@ -125,7 +125,6 @@ export default {
   vault: {
     title: '{{name}}’s vault',
     fallbackTitle: 'Shared vault',
-    search: 'Search this vault',
     startHere: 'Start here',
     startHereHint: 'Who to call, medical facts and where the will is',
     sections: 'Sections',
@@ -134,7 +133,7 @@ export default {
     messagesOnlyMessage: 'When {{name}} releases a message to you, you’ll find it here.',
     more: 'More',
     checklist: 'The first days',
-    checklistHint: 'A gentle checklist for after a death',
+    checklistHint: 'A gentle checklist after a death',
     export: 'Save a copy',
     exportHint: 'To print, or to keep for good',
     leave: 'Leave this vault',
