@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_CATEGORIES, getCategoryLabel } from '../../utils/documents';
 import { TEXT_LIMITS } from '../../utils/text-limits';
@@ -43,7 +44,7 @@ export function DocumentFields({ control, onCategoryChange }) {
         control={control}
         name="signedOn"
         label={t('documents.form.signedOn')}
-        maximumDate={new Date()}
+        maximumDate={dayjs().format('YYYY-MM-DD')}
       />
     </>
   );
