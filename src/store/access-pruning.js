@@ -1,3 +1,4 @@
+import { SECTIONS } from '../utils/sections';
 import { subscribeToQueryData } from './query-client';
 import { queryKeys } from './query-keys';
 
@@ -8,7 +9,10 @@ const LIST_SECTIONS = ['profile', 'documents'];
 function isForbidden([scope, vaultId, list], activeVaults) {
   if (scope !== 'vault') return false;
   const vault = activeVaults.find(({ id }) => id === vaultId);
-  return !vault || (LIST_SECTIONS.includes(list) && !vault.sections.includes(list));
+  if (!vault) return true;
+  // A draft's key does not name its section, so any lost section removes the vault's drafts.
+  if (list === 'drafts') return vault.sections.length < SECTIONS.length;
+  return LIST_SECTIONS.includes(list) && !vault.sections.includes(list);
 }
 
 function pruneRecords(queryClient, queryKey, sections) {
