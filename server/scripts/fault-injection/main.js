@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
-import { readdir, rename } from 'node:fs/promises';
+import { readdir, rename, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import { createDeployment } from '../../test/support/deployment.js';
@@ -96,7 +98,9 @@ async function failAfterTimeout() {
 try {
   await Promise.race([runScenario(), failAfterTimeout()]);
 } catch (error) {
-  console.error(server.getOutput().slice(-4000), error);
+  const logPath = path.join(tmpdir(), `vault-fault-injection-${process.pid}.log`);
+  await writeFile(logPath, server.getOutput());
+  console.error(error, `\nThe server's log is in ${logPath}`);
   process.exitCode = 1;
 }
 await deployment.remove();

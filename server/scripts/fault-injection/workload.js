@@ -5,7 +5,7 @@ import { createPdfBytes } from '../../test/support/sample-files.js';
 import { generateEmail } from '../../test/support/test-server.js';
 import { encodeDocumentUpload } from '../../test/support/uploads.js';
 
-const RETRY_DELAY_MS = 50;
+const RETRY_DELAY_MS = 200;
 const OPERATION_DELAY_MS = 40;
 const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_UPLOAD_BYTES = 2_000_000;

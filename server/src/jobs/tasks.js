@@ -3,6 +3,8 @@ import { deleteExpiredRows } from './delete-expired-rows.js';
 import { sendReviewReminders } from './send-review-reminders.js';
 import { VAULT_TASKS } from './vault-tasks.js';
 
+const DELETIONS_PER_JOB = 10_000;
+
 /**
  * Every background task. `schedule` is a cron expression in UTC; a task without one runs when a
  * job is added for it. Payloads are stored unencrypted, so they hold only ids.
@@ -13,7 +15,7 @@ export const TASKS = [
   {
     name: 'delete_queued_files',
     schedule: '* * * * *',
-    run: (dependencies) => createFileStore(dependencies).deleteQueuedFiles(),
+    run: (dependencies) => createFileStore(dependencies).deleteQueuedFiles(DELETIONS_PER_JOB),
   },
   { name: 'delete_expired_rows', schedule: '17 * * * *', run: deleteExpiredRows },
   { name: 'send_review_reminders', schedule: '0 15 * * *', run: sendReviewReminders },

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { maskAccountNumber } from '../../src/modules/export/formatting.js';
+import { maskAccountRef } from '../../src/modules/export/formatting.js';
 import { readPdfPages } from '../support/export-readers.js';
 import { startTestServer } from '../support/test-server.js';
 import { createDocument } from '../support/uploads.js';
@@ -24,11 +24,17 @@ async function exportText(owner, query) {
   return (await exportPages(owner, query)).join(' ');
 }
 
-const EXPECTED_MASKS = { 12345678: '••••5678', 1234: '••34', '12-3456 78': '••-••56 78', 7: '•' };
+const EXPECTED_MASKS = {
+  12345678: '••••5678',
+  1234: '••34',
+  '12-3456 78': '••-••56 78',
+  7: '•',
+  '4111 1111 1111 9921': '•••• 9921',
+};
 
 for (const [accountRef, expectedMask] of Object.entries(EXPECTED_MASKS)) {
   test(`masks ${accountRef} as ${expectedMask}`, () => {
-    assert.equal(maskAccountNumber(accountRef), expectedMask);
+    assert.equal(maskAccountRef(accountRef), expectedMask);
   });
 }
 

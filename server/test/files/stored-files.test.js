@@ -139,3 +139,16 @@ test('the clean-up job finishes a deletion that stopped after its commit', async
 
   assert.equal(await isStored(document), false);
 });
+
+test('deletes other queued files while one cannot be deleted', async (context) => {
+  const owner = await server.createUser();
+  const [locked, other] = [await createDocument(owner), await createDocument(owner)];
+  const { deleteObject } = server.storage;
+  context.mock.method(server.storage, 'deleteObject', (key) =>
+    key === locked.storageKey ? Promise.reject(new Error('locked')) : deleteObject(key),
+  );
+
+  await owner.delete('/me');
+
+  assert.deepEqual([await isStored(locked), await isStored(other)], [true, false]);
+});

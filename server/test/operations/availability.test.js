@@ -2,14 +2,18 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import http from 'node:http';
-import { after, test } from 'node:test';
+import { after, afterEach, test } from 'node:test';
 import pg from 'pg';
+import { createDatabase } from '../../src/db/database.js';
 import { createDeployment } from '../support/deployment.js';
 import { createPdfBytes } from '../support/sample-files.js';
+import { createTemporaryDatabase } from '../support/temporary-database.js';
 import { encodeDocumentUpload } from '../support/uploads.js';
 import { waitUntil } from '../support/wait-until.js';
 
-const deployment = await createDeployment();
+const database = await createTemporaryDatabase();
+const deployment = await createDeployment({ database });
+afterEach(() => deployment.stopServers());
 after(() => deployment.remove());
 
 test('finishes an upload in progress, then exits with 0, on SIGTERM', async () => {
@@ -49,4 +53,31 @@ test('answers 503 while every database connection is busy, and then recovers', a
 
   assert.equal(firstResponse.statusCode, 503);
   assert.equal((await listDocuments()).statusCode, 200);
+});
+
+test('runs jobs again after a database outage that began during a job', async (context) => {
+  const server = await deployment.startServer();
+  const connectionString = deployment.environment.DATABASE_URL;
+  const { ownerPool, close } = createDatabase({ databaseUrl: connectionString });
+  context.after(close);
+  const addCleanUpJob = () =>
+    ownerPool.query(`select graphile_worker.add_job('delete_queued_files')`);
+  const hasRows = async (query) => (await ownerPool.query(query)).rowCount > 0;
+  const lockHolder = await ownerPool.connect();
+  await lockHolder.query('begin; lock table file_deletions');
+  await addCleanUpJob();
+  await waitUntil(() =>
+    hasRows(`select from graphile_worker.jobs
+             where task_identifier = 'delete_queued_files' and locked_at is not null`),
+  );
+
+  await database.setAvailable(false);
+  lockHolder.release(true);
+  await waitUntil(() => /Job runner stopped|Shutting down/.test(server.getOutput()));
+  await database.setAvailable(true);
+
+  assert.doesNotMatch(server.getOutput(), /Shutting down/);
+  await ownerPool.query('insert into file_deletions (storage_key) values (gen_random_uuid())');
+  await addCleanUpJob();
+  await waitUntil(async () => !(await hasRows('select from file_deletions')));
 });

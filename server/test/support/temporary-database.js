@@ -26,6 +26,15 @@ export async function createTemporaryDatabase() {
   await runMaintenanceQuery(`alter database ${name} set synchronous_commit = off`);
   return {
     databaseUrl: getDatabaseUrl(name),
+    /** While unavailable, this database drops its connections and refuses new ones. */
+    async setAvailable(isAvailable) {
+      await runMaintenanceQuery(`alter database ${name} allow_connections ${isAvailable}`);
+      if (isAvailable) return;
+      await runMaintenanceQuery(
+        `select pg_terminate_backend(pid) from pg_stat_activity
+         where datname = '${name}' and usename = current_user`,
+      );
+    },
     drop: () => runMaintenanceQuery(`drop database ${name}`),
   };
 }

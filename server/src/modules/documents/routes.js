@@ -5,7 +5,7 @@ import { detectDocumentType } from '../files/content-type.js';
 import { uploadRouteOptions } from '../files/multipart-upload.js';
 import { storeUpload } from '../files/store-upload.js';
 import { deleteRecord } from '../records/versioned-records.js';
-import { requireSection, requireVaultAccess } from '../vaults/access.js';
+import { requireVaultAccess } from '../vaults/access.js';
 import { Document, DocumentUpdate, DocumentUpload } from './schemas.js';
 import { createDocument, DOCUMENT_RECORD, listDocuments, updateDocument } from './service.js';
 
@@ -25,11 +25,7 @@ export default async function documentRoutes(app) {
       response: { 200: Type.Array(Type.Ref('Document')) },
     },
     handler: (request) =>
-      request.runTransaction(async (tx) => {
-        const records = await listDocuments(tx, keyring, request.params.id);
-        if (records.length === 0) await requireSection(tx, request.params.id, 'documents');
-        return records;
-      }),
+      request.runReadTransaction((tx) => listDocuments(tx, keyring, request.params.id)),
   });
 
   app.post('/documents', {

@@ -3,6 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import { documents } from '../../db/schema/files.js';
 import { getPreviewMimeType } from '../files/preview.js';
 import { createRecord, decryptRecords, updateRecord } from '../records/versioned-records.js';
+import { requireSection } from '../vaults/access.js';
 
 export const DOCUMENT_RECORD = {
   table: documents,
@@ -23,6 +24,7 @@ export async function listDocuments(tx, keyring, vaultId) {
     .from(documents)
     .where(eq(documents.vaultId, vaultId))
     .orderBy(desc(documents.createdAt), documents.id);
+  if (rows.length === 0) await requireSection(tx, vaultId, 'documents');
   return (await decryptRecords(tx, keyring, DOCUMENT_RECORD, rows)).map(toDocument);
 }
 

@@ -1,4 +1,5 @@
-import { formatDate, formatSectionList } from './formatting.js';
+import { formatSectionList } from '../../section-labels.js';
+import { formatDate } from './formatting.js';
 import { ACCESS_LEVEL_LABELS } from './labels.js';
 import { COLORS, PAGE, PdfWriter } from './pdf-writer.js';
 
@@ -47,7 +48,7 @@ function writeGrantees(writer, shares) {
 function listSteps({ shares, waitingPeriodDays }, publicUrl) {
   const waitingPeriod = waitingPeriodDays === 1 ? '1 day' : `${waitingPeriodDays} days`;
   return [
-    `Install the Family Legacy Vault app on your phone, or open ${publicUrl}/open/app there.`,
+    `Install the Family Legacy Vault app on your phone. This vault is kept at ${new URL(publicUrl).host}.`,
     'Sign in with the email address that was invited. You don’t need a password: the app can email you a code.',
     'Open Shared With Me and choose this vault. If an invitation is waiting, accept it.',
     shares.some((share) => share.canRequestAccess) &&

@@ -1,17 +1,20 @@
 import { LRUCache } from 'lru-cache';
-import { SECTION_LABELS } from './labels.js';
 
-const MAX_VISIBLE_CHARACTERS = 4;
-const SIGNIFICANT_CHARACTER = /[\p{L}\p{N}]/gu;
+const MAX_VISIBLE_COUNT = 4;
+const MAX_MASK_COUNT = 4;
+const SIGNIFICANT_CHARACTER = /[^\s\-‐-―./_,:#*()]/gu;
 
-/** Shows the last four letters or digits, at most half of them, and keeps separators. */
-export function maskAccountNumber(accountRef) {
-  const characterCount = accountRef.match(SIGNIFICANT_CHARACTER)?.length ?? 0;
-  const visibleCount = Math.min(MAX_VISIBLE_CHARACTERS, Math.floor(characterCount / 2));
-  let index = 0;
-  return accountRef.replace(SIGNIFICANT_CHARACTER, (character) =>
-    index++ < characterCount - visibleCount ? '•' : character,
-  );
+/**
+ * Gives the same result as the app: the last four characters, and never more than half, after at
+ * most four mask characters. Separators are kept and do not count.
+ */
+export function maskAccountRef(accountRef) {
+  const offsets = [...accountRef.matchAll(SIGNIFICANT_CHARACTER)].map((match) => match.index);
+  const hiddenCount = offsets.length - Math.min(MAX_VISIBLE_COUNT, Math.floor(offsets.length / 2));
+  const maskOffset = offsets[Math.max(0, hiddenCount - MAX_MASK_COUNT)];
+  const visibleOffset = offsets[hiddenCount] ?? accountRef.length;
+  const mask = accountRef.slice(maskOffset, visibleOffset).replace(SIGNIFICANT_CHARACTER, '•');
+  return mask + accountRef.slice(visibleOffset);
 }
 
 // Constructing a formatter costs far more than using one.
@@ -23,13 +26,6 @@ const dateFormats = new LRUCache({
 /** The default time zone keeps a YYYY-MM-DD `date` on its own day. */
 export function formatDate(date, timeZone = 'UTC') {
   return dateFormats.memo(timeZone).format(new Date(date));
-}
-
-export function formatSectionList(sections) {
-  const labels = Object.keys(SECTION_LABELS)
-    .filter((section) => sections.includes(section))
-    .map((section) => SECTION_LABELS[section]);
-  return new Intl.ListFormat('en-US').format(labels);
 }
 
 export function getOwnerName({ profile, vault }) {

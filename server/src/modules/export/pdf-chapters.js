@@ -1,4 +1,5 @@
-import { formatDate, maskAccountNumber } from './formatting.js';
+import { SECTION_LABELS } from '../../section-labels.js';
+import { formatDate, maskAccountRef } from './formatting.js';
 import {
   CONTACT_FIELD_LABELS,
   CONTACT_KIND_LABELS,
@@ -6,7 +7,6 @@ import {
   ENTRY_FIELD_LABELS,
   ENTRY_TYPE_LABELS,
   PROFILE_FIELD_LABELS,
-  SECTION_LABELS,
 } from './labels.js';
 
 /**
@@ -53,9 +53,7 @@ function toContactBlock(contact) {
 function toEntryBlock(entry, { revealAccountNumbers, timeZone }) {
   const { name, ...fieldLabels } = ENTRY_TYPE_LABELS[entry.type];
   const accountRef =
-    entry.accountRef && !revealAccountNumbers
-      ? maskAccountNumber(entry.accountRef)
-      : entry.accountRef;
+    entry.accountRef && !revealAccountNumbers ? maskAccountRef(entry.accountRef) : entry.accountRef;
   const rows = toRows(
     { ...ENTRY_FIELD_LABELS, ...fieldLabels, updatedOn: 'Last checked' },
     { ...entry, accountRef, updatedOn: formatDate(entry.updatedAt, timeZone) },

@@ -1,5 +1,5 @@
-import { formatDate, formatSectionList, getOwnerName } from './formatting.js';
-import { SECTION_LABELS } from './labels.js';
+import { formatSectionList, SECTION_LABELS } from '../../section-labels.js';
+import { formatDate, getOwnerName } from './formatting.js';
 import { COLORS, PAGE, REPLACEMENT_GLYPH } from './pdf-writer.js';
 
 const LONG_NAME_LENGTH = 60;

@@ -18,7 +18,9 @@ export async function readVaultSnapshot(tx, keyring, vaultId) {
     profile: vault.sections.includes('profile') ? await getProfile(tx, keyring, vaultId) : null,
     entries: await listEntries(tx, keyring, vaultId),
     contacts: await listContacts(tx, keyring, vaultId),
-    documents: await listDocuments(tx, keyring, vaultId),
+    documents: vault.sections.includes('documents')
+      ? await listDocuments(tx, keyring, vaultId)
+      : [],
     messages: await listMessages(tx, keyring, vaultId),
     shares: await listShares(tx, keyring, vaultId),
   };

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
-
-import { asc, eq, lte, sql } from 'drizzle-orm';
-
+import { desc, eq, lte, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { decryptFile, encryptFile, FileAuthenticationError } from '../../crypto/file-encryption.js';
 import { fileDeletions } from '../../db/schema/files.js';
 import { ApiError } from '../../errors.js';
 import { ObjectNotFoundError } from './storage-errors.js';
+
+const DELETIONS_PER_REQUEST = 32;
+const DELETION_CONCURRENCY = 4;
 
 /** @typedef {{storageKey: string, vaultKey: import('node:crypto').KeyObject}} StoredFile */
 
@@ -14,7 +16,7 @@ import { ObjectNotFoundError } from './storage-errors.js';
 export function createFileStore({ storage, database, logger }) {
   function toApiError(error, storageKey) {
     if (error instanceof ApiError) return error;
-    logger.error({ err: error, storageKey }, 'file storage operation failed');
+    logger.error({ err: error, storageKey }, 'File storage operation failed');
     return error instanceof FileAuthenticationError || error instanceof ObjectNotFoundError
       ? new ApiError('file_damaged', 'stored file is missing or failed authentication')
       : new ApiError('service_unavailable', 'file storage is unavailable');
@@ -39,7 +41,7 @@ export function createFileStore({ storage, database, logger }) {
       await once(plaintext, 'readable');
       // Also keeps an error that precedes the consumer's listener from ending the process.
       return plaintext.on('error', (err) => {
-        logger.warn({ err, storageKey: file.storageKey }, 'file read ended early');
+        logger.warn({ err, storageKey: file.storageKey }, 'File read ended early');
       });
     } catch (error) {
       throw toApiError(error, file.storageKey);
@@ -67,21 +69,30 @@ export function createFileStore({ storage, database, logger }) {
     }
   }
 
-  /** Deletes every object that is due in file_deletions. Never rejects: the next run retries. */
-  async function deleteQueuedFiles() {
-    const { ownerDb } = database;
+  async function deleteQueuedFile({ storageKey }) {
     try {
-      const dueRows = await ownerDb
+      await storage.deleteObject(storageKey);
+      await database.ownerDb.delete(fileDeletions).where(eq(fileDeletions.storageKey, storageKey));
+    } catch (error) {
+      logger.error({ err: error, storageKey }, 'File stays queued for deletion');
+    }
+  }
+
+  /**
+   * Deletes up to `maxCount` due objects, latest first, so that a request removes its own files and
+   * leaves a backlog to the clean-up job. Never rejects: that job retries.
+   */
+  async function deleteQueuedFiles(maxCount = DELETIONS_PER_REQUEST) {
+    try {
+      const dueRows = await database.ownerDb
         .select()
         .from(fileDeletions)
         .where(lte(fileDeletions.dueAt, sql`now()`))
-        .orderBy(asc(fileDeletions.dueAt));
-      for (const { storageKey } of dueRows) {
-        await storage.deleteObject(storageKey);
-        await ownerDb.delete(fileDeletions).where(eq(fileDeletions.storageKey, storageKey));
-      }
+        .orderBy(desc(fileDeletions.dueAt))
+        .limit(maxCount);
+      await pLimit(DELETION_CONCURRENCY).map(dueRows, deleteQueuedFile);
     } catch (error) {
-      logger.error({ err: error }, 'queued file deletion failed');
+      logger.error({ err: error }, 'Cannot read the file deletion queue');
     }
   }
 
@@ -93,10 +104,10 @@ export function createFileStore({ storage, database, logger }) {
     try {
       await database.ownerDb
         .update(fileDeletions)
-        .set({ dueAt: sql`'-infinity'` })
+        .set({ dueAt: sql`now()` })
         .where(eq(fileDeletions.storageKey, storageKey));
     } catch (error) {
-      logger.error({ err: error, storageKey }, 'upload stays reserved until its deadline');
+      logger.error({ err: error, storageKey }, 'Upload stays reserved until its deadline');
     }
     await deleteQueuedFiles();
   }
