@@ -8,9 +8,9 @@ import { ApiError } from '../../errors.js';
 const ARGON2_OPTIONS = { memoryCost: 19456, timeCost: 2, parallelism: 1 };
 const MAX_QUEUED_HASH_COUNT = 200;
 
-// Hashing gets at most half of the cores and half of libuv's four threads, so that a burst of
-// sign-ins does not delay other requests or file transfers.
-const limitHashing = pLimit(availableParallelism() >= 4 ? 2 : 1);
+// Hashing gets about a quarter of the cores, and at most half of libuv's four threads, so that a
+// burst of sign-ins does not delay other requests or file transfers.
+const limitHashing = pLimit(availableParallelism() >= 8 ? 2 : 1);
 
 const decoyHash = await hash(generateToken(), ARGON2_OPTIONS);
 
