@@ -6,11 +6,11 @@ import { createAccount, serializeUser } from '../../server/src/modules/accounts/
 /** Creates a verified, signed-in account without sending mail. */
 export async function createUser({ database, keyring }, { email, displayLabel, password }) {
   const passwordHash = password ? await hashPassword(password) : null;
-  return database.ownerDb.transaction(async (transaction) => {
+  return database.ownerDb.transaction(async (tx) => {
     const fields = { email: email.trim().toLowerCase(), displayLabel, passwordHash };
-    const account = await createAccount(transaction, keyring, fields);
+    const account = await createAccount(tx, keyring, fields);
     if (!account) throw new ApiError('validation_failed', `${email} already has an account`);
-    const token = await createSession(transaction, account.id, 'Test phone');
+    const { token } = await createSession(tx, account.id, 'Test phone');
     return { token, user: serializeUser(account) };
   });
 }

@@ -1,42 +1,39 @@
 import { PRODUCT_NAME } from '../html/render-card.js';
+import { createOpenAppAction } from './phrases.js';
 import { renderEmail } from './render-email.js';
 
 const SECURE_ACCOUNT_ADVICE =
   'If this wasn’t you, open the app and choose “Forgot your password?” A new password signs ' +
   'every other device out.';
 
-function createOpenAction(publicUrl, label = 'Open the app') {
-  return { label, url: `${publicUrl}/open/app` };
-}
-
-function renderSecurityEmail({ heading, explanation, publicUrl }) {
+function renderSecurityEmail({ heading, explanation, appUrl }) {
   return renderEmail({
     subject: `${PRODUCT_NAME}: ${heading}`,
     heading,
     paragraphs: [explanation, SECURE_ACCOUNT_ADVICE],
-    action: createOpenAction(publicUrl),
+    action: createOpenAppAction(appUrl),
     footnote: 'If it was you, there is nothing to do.',
   });
 }
 
-export function renderNewDeviceEmail({ deviceName, publicUrl }) {
+export function renderNewDeviceEmail({ deviceName, appUrl }) {
   const device = deviceName ? `a new device, “${deviceName}”` : 'a new device';
   return renderSecurityEmail({
     heading: 'A new device signed in',
-    explanation: `Your account was just opened on ${device}. Settings lists all your devices.`,
-    publicUrl,
+    explanation: `Your account was opened on ${device}. Settings lists all your devices.`,
+    appUrl,
   });
 }
 
-export function renderPasswordChangedEmail({ publicUrl }) {
+export function renderPasswordChangedEmail({ appUrl }) {
   return renderSecurityEmail({
     heading: 'Your password was changed',
     explanation: 'Your account has a new password, and your other devices have been signed out.',
-    publicUrl,
+    appUrl,
   });
 }
 
-export function renderTwoStepEnabledEmail({ publicUrl }) {
+export function renderTwoStepEnabledEmail({ appUrl }) {
   return renderEmail({
     subject: `${PRODUCT_NAME}: Two-step verification is on`,
     heading: 'Two-step verification is on',
@@ -44,20 +41,20 @@ export function renderTwoStepEnabledEmail({ publicUrl }) {
       'Signing in now also takes a code from your authenticator app. Keep your recovery codes ' +
         'on paper, away from your phone: they are the only way in if you lose it.',
     ],
-    action: createOpenAction(publicUrl),
+    action: createOpenAppAction(appUrl),
     footnote: 'If this wasn’t you, open Settings now and sign out the devices that you don’t know.',
   });
 }
 
-export function renderTwoStepDisabledEmail({ publicUrl }) {
+export function renderTwoStepDisabledEmail({ appUrl }) {
   return renderSecurityEmail({
     heading: 'Two-step verification is off',
     explanation: 'Signing in no longer takes a code from your authenticator app.',
-    publicUrl,
+    appUrl,
   });
 }
 
-export function renderEmailChangedEmail({ newEmail, publicUrl }) {
+export function renderEmailChangedEmail({ newEmail, appUrl }) {
   return renderEmail({
     subject: `${PRODUCT_NAME}: Your email was changed`,
     heading: 'Your email was changed',
@@ -66,7 +63,7 @@ export function renderEmailChangedEmail({ newEmail, publicUrl }) {
       'If this wasn’t you, open the app on a phone that is still signed in. In Settings, sign ' +
         'out the devices that you don’t know, then change the address back.',
     ],
-    action: createOpenAction(publicUrl),
+    action: createOpenAppAction(appUrl),
     footnote: 'If it was you, there is nothing to do.',
   });
 }
@@ -94,7 +91,7 @@ export function renderVaultDeletedEmail({ label }) {
   });
 }
 
-export function renderGranteeDeletedEmail({ label, publicUrl }) {
+export function renderGranteeDeletedEmail({ label, appUrl }) {
   return renderEmail({
     subject: `${label} no longer has access to your vault`,
     heading: `${label} closed their account`,
@@ -103,11 +100,11 @@ export function renderGranteeDeletedEmail({ label, publicUrl }) {
         'was removed.',
       'If they were part of your emergency plan, you may want to choose someone else.',
     ],
-    action: createOpenAction(publicUrl, 'Review who has access'),
+    action: { label: 'Review who has access', url: appUrl },
   });
 }
 
-export function renderYearlyReviewEmail({ publicUrl }) {
+export function renderYearlyReviewEmail({ appUrl }) {
   return renderEmail({
     subject: 'Time for a yearly look at your vault',
     heading: 'Is everything still correct?',
@@ -116,7 +113,7 @@ export function renderYearlyReviewEmail({ publicUrl }) {
         'your vault right for the people who may need it.',
       'Next steps, on the first screen, lists what you haven’t looked at for a year.',
     ],
-    action: createOpenAction(publicUrl, 'Review my vault'),
+    action: { label: 'Review my vault', url: appUrl },
     footnote: 'This reminder comes once a year. You can turn it off in Settings.',
   });
 }

@@ -1,4 +1,5 @@
 import { PRODUCT_NAME } from '../html/render-card.js';
+import { createOpenAppAction } from './phrases.js';
 import { renderEmail } from './render-email.js';
 
 // Anyone can cause these mails for any address, so they quote nothing that the requester typed.
@@ -65,13 +66,13 @@ export function renderCodeEmail({ purpose, code, publicUrl }) {
   });
 }
 
-export function renderDecoyEmail({ purpose, publicUrl }) {
+export function renderDecoyEmail({ purpose, appUrl }) {
   const { heading, explanation } = DECOY_TEXTS[purpose];
   return renderEmail({
     subject: `${heading} with ${PRODUCT_NAME}`,
     heading,
     paragraphs: [explanation],
-    action: { label: 'Open the app', url: `${publicUrl}/open/app` },
+    action: createOpenAppAction(appUrl),
     footnote: 'If this wasn’t you, you can ignore this email.',
   });
 }

@@ -21,3 +21,7 @@ export function formatNameWithEmail({ displayLabel, email }) {
 export function createOpenAppAction(appUrl) {
   return { label: 'Open the app', url: appUrl };
 }
+
+export function getAppUrl({ publicUrl }) {
+  return `${publicUrl}/open/app`;
+}

@@ -1,5 +1,6 @@
 import { createFileStore } from '../modules/files/file-store.js';
 import { deleteExpiredRows } from './delete-expired-rows.js';
+import { sendAccountNotice } from './send-account-notice.js';
 import { sendReviewReminders } from './send-review-reminders.js';
 import { VAULT_TASKS } from './vault-tasks.js';
 
@@ -17,6 +18,7 @@ export const TASKS = [
     schedule: '* * * * *',
     run: (dependencies) => createFileStore(dependencies).deleteQueuedFiles(DELETIONS_PER_JOB),
   },
+  { name: 'send_account_notice', run: sendAccountNotice },
   { name: 'delete_expired_rows', schedule: '17 * * * *', run: deleteExpiredRows },
   { name: 'send_review_reminders', schedule: '0 15 * * *', run: sendReviewReminders },
 ];

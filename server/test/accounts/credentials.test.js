@@ -9,6 +9,7 @@ import {
   signUp,
   verifyCode,
 } from '../support/accounts.js';
+import { runJobs } from '../support/run-jobs.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
 import { assertError } from '../support/vault-fixtures.js';
 
@@ -89,6 +90,7 @@ test('a change of password is announced by mail', async () => {
   const user = await server.createUser();
 
   await user.post('/me/verify', await startPasswordChange(user));
+  await runJobs(server);
 
   assert.match(getLastMail(server, user.email).subject, /password was changed/);
 });

@@ -4,7 +4,13 @@ import { startJobRunner } from '../../src/jobs/job-runner.js';
 import { ageSessions } from '../support/accounts.js';
 import { runJobs } from '../support/run-jobs.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
-import { createEntry, getSubjects } from '../support/vault-fixtures.js';
+import {
+  advanceDays,
+  createAccessRequest,
+  createEntry,
+  createGrantee,
+  getSubjects,
+} from '../support/vault-fixtures.js';
 import { waitUntil } from '../support/wait-until.js';
 
 const REVIEW_SUBJECT = 'Time for a yearly look at your vault';
@@ -60,6 +66,17 @@ test('does not remind the owner of an empty vault', async () => {
   await sendReminders();
 
   assert.deepEqual(getSubjects(server, user), []);
+});
+
+test('does not remind an owner while a death request is open', async () => {
+  const owner = await createOwnerOfAge('1 year');
+  const grantee = await createGrantee(server, owner, { canRequestAccess: true });
+  await createAccessRequest(grantee, 'death');
+  await advanceDays(server, owner.vaultId, 7);
+
+  await sendReminders();
+
+  assert.equal(getSubjects(server, owner).includes(REVIEW_SUBJECT), false);
 });
 
 test('sends a reminder at the next run after a mail outage', async () => {

@@ -4,12 +4,12 @@ import {
   addDevice,
   ageSessions,
   getLastMail,
-  logIn,
   NEW_PASSWORD,
   PASSWORD,
   requestCode,
   signUp,
 } from '../support/accounts.js';
+import { runJobs } from '../support/run-jobs.js';
 import { startTestServer } from '../support/test-server.js';
 import { assertError } from '../support/vault-fixtures.js';
 
@@ -79,15 +79,33 @@ test('mails the name of a new device as plain text', async () => {
   const user = await signUp(server);
 
   await addDevice(server, user, '<b>Pat</b>');
+  await runJobs(server);
 
   assert.match(getLastMail(server, user.email).html, /&lt;b&gt;Pat&lt;\/b&gt;/);
 });
 
-test('signs in while the mail server is unreachable', async () => {
+test('announces a sign-in even if its session has ended', async () => {
+  const user = await signUp(server);
+  await (await addDevice(server, user)).post('/auth/logout');
+
+  await runJobs(server);
+
+  assert.match(getLastMail(server, user.email).subject, /A new device signed in/);
+});
+
+test('announces a sign-in that happened during a mail outage once the outage ends', async () => {
   const user = await signUp(server);
   server.mailer.setFailure(user.email, 'server_unreachable');
+  await addDevice(server, user);
+  await runJobs(server);
+  server.mailer.setFailure(user.email, null);
+  await server.query(
+    'select graphile_worker.reschedule_jobs(array_agg(id), now()) from graphile_worker.jobs',
+  );
 
-  assert.equal((await logIn(server, user.email)).statusCode, 200);
+  await runJobs(server);
+
+  assert.match(getLastMail(server, user.email).subject, /A new device signed in/);
 });
 
 test('a session ends a year after its last use', async () => {

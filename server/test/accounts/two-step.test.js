@@ -11,6 +11,7 @@ import {
   signUp,
   verifyCode,
 } from '../support/accounts.js';
+import { runJobs } from '../support/run-jobs.js';
 import { startTestServer } from '../support/test-server.js';
 import { assertError } from '../support/vault-fixtures.js';
 
@@ -136,6 +137,7 @@ test('disabling is announced by mail', async () => {
   const user = await signUpWithTwoStep();
 
   await user.delete('/me/two-step');
+  await runJobs(server);
 
   assert.match(getLastMail(server, user.email).subject, /Two-step verification is off/);
 });

@@ -12,65 +12,70 @@ import {
 import { resendChallenge, sendChallenge } from './send-challenge.js';
 import { signInWithCode, signInWithPassword } from './sign-in.js';
 
-const CHALLENGE_RESPONSE = { 202: Type.Ref('Challenge') };
-const SIGN_IN_RESPONSE = { 200: Type.Ref('SignIn') };
-
-function definePublicRoute(operationId, body, response) {
-  return {
-    config: { isPublic: true },
-    onRequest: limitAuthRequests,
-    schema: { operationId, body, response },
-  };
-}
-
 export default async function authRoutes(app) {
-  app.post(
-    '/auth/signup',
-    definePublicRoute('signUp', SignupBody, CHALLENGE_RESPONSE),
-    async (request, reply) => {
+  app.addHook('onRequest', limitAuthRequests);
+
+  app.post('/auth/signup', {
+    config: { isPublic: true },
+    schema: { operationId: 'signUp', body: SignupBody, response: { 202: Type.Ref('Challenge') } },
+    async handler(request, reply) {
       const { email, password, displayLabel } = request.body;
       const passwordHash = await hashPassword(password);
-      reply.code(202);
-      return sendChallenge(app, { purpose: 'signup', email, passwordHash, displayLabel });
+      const fields = { purpose: 'signup', email, passwordHash, displayLabel };
+      return reply.code(202).send(await sendChallenge(app, fields));
     },
-  );
+  });
 
-  app.post(
-    '/auth/email-link',
-    definePublicRoute('requestEmailLink', EmailBody, CHALLENGE_RESPONSE),
-    async (request, reply) => {
-      reply.code(202);
-      return sendChallenge(app, { purpose: 'email_link', email: request.body.email });
+  app.post('/auth/email-link', {
+    config: { isPublic: true },
+    schema: {
+      operationId: 'requestEmailLink',
+      body: EmailBody,
+      response: { 202: Type.Ref('Challenge') },
     },
-  );
+    async handler(request, reply) {
+      const fields = { purpose: 'email_link', email: request.body.email };
+      return reply.code(202).send(await sendChallenge(app, fields));
+    },
+  });
 
-  app.post(
-    '/auth/password-reset',
-    definePublicRoute('requestPasswordReset', PasswordResetBody, CHALLENGE_RESPONSE),
-    async (request, reply) => {
+  app.post('/auth/password-reset', {
+    config: { isPublic: true },
+    schema: {
+      operationId: 'requestPasswordReset',
+      body: PasswordResetBody,
+      response: { 202: Type.Ref('Challenge') },
+    },
+    async handler(request, reply) {
       const { email, password } = request.body;
       const passwordHash = await hashPassword(password);
-      reply.code(202);
-      return sendChallenge(app, { purpose: 'password_reset', email, passwordHash });
+      const fields = { purpose: 'password_reset', email, passwordHash };
+      return reply.code(202).send(await sendChallenge(app, fields));
     },
-  );
+  });
 
-  app.post(
-    '/auth/resend',
-    definePublicRoute('resendCode', ResendBody, CHALLENGE_RESPONSE),
-    async (request, reply) => {
-      reply.code(202);
-      return resendChallenge(app, request.body.challengeId);
+  app.post('/auth/resend', {
+    config: { isPublic: true },
+    schema: {
+      operationId: 'resendCode',
+      body: ResendBody,
+      response: { 202: Type.Ref('Challenge') },
     },
-  );
+    async handler(request, reply) {
+      return reply.code(202).send(await resendChallenge(app, request.body.challengeId));
+    },
+  });
 
-  app.post(
-    '/auth/verify',
-    definePublicRoute('verifyCode', VerifyBody, SIGN_IN_RESPONSE),
-    (request) => signInWithCode(app, request.body),
-  );
+  app.post('/auth/verify', {
+    config: { isPublic: true },
+    schema: { operationId: 'verifyCode', body: VerifyBody, response: { 200: Type.Ref('SignIn') } },
+    handler: (request) => signInWithCode(app, request.body),
+  });
 
-  app.post('/auth/login', definePublicRoute('logIn', LoginBody, SIGN_IN_RESPONSE), (request) =>
-    signInWithPassword(app, { ...request.body, clientId: getClientId(request) }),
-  );
+  app.post('/auth/login', {
+    config: { isPublic: true },
+    schema: { operationId: 'logIn', body: LoginBody, response: { 200: Type.Ref('SignIn') } },
+    handler: (request) =>
+      signInWithPassword(app, { ...request.body, clientId: getClientId(request) }),
+  });
 }

@@ -1,33 +1,32 @@
 import { hasSqlState, SQLSTATE } from '../../db/database-errors.js';
-import {
-  renderEmailChangedEmail,
-  renderPasswordChangedEmail,
-} from '../../emails/account-emails.js';
+import { renderEmailChangedEmail } from '../../emails/account-emails.js';
+import { getAppUrl } from '../../emails/phrases.js';
 import {
   checkCode,
   consumeChallenge,
   createCodeInvalidError,
   deleteChallengesOfAccount,
 } from './challenges.js';
-import { sendNotice } from './send-notice.js';
+import { enqueueAccountNotice, sendUnqueuedNotice } from './notices.js';
 import { deleteSessionsOfUser } from './sessions.js';
 import { updateCredentials, updateUser } from './users.js';
 
 /** Also ends the sessions and pending changes that a thief of the old password may have started. */
-export async function replacePassword(transaction, account, passwordHash, exceptSessionId) {
-  await updateCredentials(transaction, account.id, { passwordHash });
-  await deleteSessionsOfUser(transaction, account.id, { exceptSessionId });
-  await deleteChallengesOfAccount(transaction, account);
+export async function replacePassword(tx, account, passwordHash, exceptSessionId) {
+  await updateCredentials(tx, account.id, { passwordHash });
+  await deleteSessionsOfUser(tx, account.id, { exceptSessionId });
+  await deleteChallengesOfAccount(tx, account);
+  await enqueueAccountNotice(tx, { kind: 'password_changed', userId: account.id });
 }
 
-async function replaceEmail(transaction, account, email) {
+async function replaceEmail(tx, account, email) {
   try {
-    await updateUser(transaction, account.id, { email });
+    await updateUser(tx, account.id, { email });
   } catch (error) {
     throw hasSqlState(error, SQLSTATE.uniqueViolation) ? createCodeInvalidError() : error;
   }
-  await deleteChallengesOfAccount(transaction, account);
-  await deleteChallengesOfAccount(transaction, { ...account, email });
+  await deleteChallengesOfAccount(tx, account);
+  await deleteChallengesOfAccount(tx, { ...account, email });
 }
 
 /** Applies the change of password or address that waits in the caller's challenge. */
@@ -37,12 +36,14 @@ export async function completeCredentialChange(app, { account, session }, attemp
   if (challenge.userId !== account.id) throw createCodeInvalidError();
 
   const isEmailChange = challenge.purpose === 'email_change';
-  await db.transaction(async (transaction) => {
-    await consumeChallenge(transaction, challenge);
-    if (isEmailChange) await replaceEmail(transaction, account, challenge.email);
-    else await replacePassword(transaction, account, challenge.passwordHash, session.id);
+  await db.transaction(async (tx) => {
+    await consumeChallenge(tx, challenge);
+    if (isEmailChange) await replaceEmail(tx, account, challenge.email);
+    else await replacePassword(tx, account, challenge.passwordHash, session.id);
   });
 
-  const renderNotice = isEmailChange ? renderEmailChangedEmail : renderPasswordChangedEmail;
-  await sendNotice(app, account.email, renderNotice, { newEmail: challenge.email });
+  if (isEmailChange) {
+    const details = { newEmail: challenge.email, appUrl: getAppUrl(app.settings) };
+    await sendUnqueuedNotice(app, account.email, renderEmailChangedEmail(details));
+  }
 }

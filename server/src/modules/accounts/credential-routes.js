@@ -7,43 +7,43 @@ import { sendChallenge } from './send-challenge.js';
 import { requireRecentSession, requireSession } from './sessions.js';
 import { findAccountById, serializeUser } from './users.js';
 
-const CHALLENGE_RESPONSE = { 202: Type.Ref('Challenge') };
-
 export default async function credentialRoutes(app) {
   app.addHook('onRequest', limitAuthRequests);
 
-  app.post(
-    '/me/password',
-    { schema: { operationId: 'changePassword', body: PasswordBody, response: CHALLENGE_RESPONSE } },
-    async (request, reply) => {
+  app.post('/me/password', {
+    schema: {
+      operationId: 'changePassword',
+      body: PasswordBody,
+      response: { 202: Type.Ref('Challenge') },
+    },
+    async handler(request, reply) {
       const { account } = await requireRecentSession(request);
       const { id: userId, email } = account;
       const passwordHash = await hashPassword(request.body.password);
-      reply.code(202);
-      return sendChallenge(app, { purpose: 'password_change', userId, email, passwordHash });
+      const fields = { purpose: 'password_change', userId, email, passwordHash };
+      return reply.code(202).send(await sendChallenge(app, fields));
     },
-  );
+  });
 
-  app.post(
-    '/me/email',
-    { schema: { operationId: 'changeEmail', body: EmailBody, response: CHALLENGE_RESPONSE } },
-    async (request, reply) => {
+  app.post('/me/email', {
+    schema: {
+      operationId: 'changeEmail',
+      body: EmailBody,
+      response: { 202: Type.Ref('Challenge') },
+    },
+    async handler(request, reply) {
       const { account } = await requireRecentSession(request);
-      const { email } = request.body;
-      reply.code(202);
-      return sendChallenge(app, { purpose: 'email_change', userId: account.id, email });
+      const fields = { purpose: 'email_change', userId: account.id, email: request.body.email };
+      return reply.code(202).send(await sendChallenge(app, fields));
     },
-  );
+  });
 
-  app.post(
-    '/me/verify',
-    {
-      schema: { operationId: 'verifyChange', body: CodeBody, response: { 200: Type.Ref('User') } },
-    },
-    async (request) => {
+  app.post('/me/verify', {
+    schema: { operationId: 'verifyChange', body: CodeBody, response: { 200: Type.Ref('User') } },
+    async handler(request) {
       const caller = await requireSession(request);
       await completeCredentialChange(app, caller, request.body);
       return serializeUser(await findAccountById(app.database.ownerDb, caller.account.id));
     },
-  );
+  });
 }

@@ -7,10 +7,11 @@ import {
   renderGranteeDeletedEmail,
   renderVaultDeletedEmail,
 } from '../../emails/account-emails.js';
+import { formatName, getAppUrl } from '../../emails/phrases.js';
 import { ApiError } from '../../errors.js';
 import { isDeathRequestOpen } from '../vaults/vault-lifecycle.js';
 import { deleteChallengesOfAccount } from './challenges.js';
-import { sendNotice } from './send-notice.js';
+import { sendUnqueuedNotice } from './notices.js';
 
 const isAccepted = eq(shares.status, 'accepted');
 
@@ -33,24 +34,28 @@ function listGrantors(db, granteeId) {
 
 /** Foreign keys remove the vault, its records and shares; triggers queue its files for deletion. */
 export async function deleteAccount(app, account) {
-  const { grantees, grantors } = await app.database.ownerDb.transaction(async (transaction) => {
-    if (await isDeathRequestOpen(transaction, account.vaultId)) {
+  const { grantees, grantors } = await app.database.ownerDb.transaction(async (tx) => {
+    if (await isDeathRequestOpen(tx, account.vaultId)) {
       throw new ApiError('write_forbidden', 'The vault has an open death request');
     }
     const recipients = {
-      grantees: await listGrantees(transaction, account.vaultId),
-      grantors: await listGrantors(transaction, account.id),
+      grantees: await listGrantees(tx, account.vaultId),
+      grantors: await listGrantors(tx, account.id),
     };
-    await deleteChallengesOfAccount(transaction, account);
-    await transaction.delete(users).where(eq(users.id, account.id));
+    await deleteChallengesOfAccount(tx, account);
+    await tx.delete(users).where(eq(users.id, account.id));
     return recipients;
   });
 
-  const details = { label: account.displayLabel || account.email };
+  const details = { label: formatName(account), appUrl: getAppUrl(app.settings) };
   await Promise.all([
     app.fileStore.deleteQueuedFiles(),
-    sendNotice(app, account.email, renderAccountDeletedEmail),
-    ...grantees.map(({ email }) => sendNotice(app, email, renderVaultDeletedEmail, details)),
-    ...grantors.map(({ email }) => sendNotice(app, email, renderGranteeDeletedEmail, details)),
+    sendUnqueuedNotice(app, account.email, renderAccountDeletedEmail()),
+    ...grantees.map(({ email }) =>
+      sendUnqueuedNotice(app, email, renderVaultDeletedEmail(details)),
+    ),
+    ...grantors.map(({ email }) =>
+      sendUnqueuedNotice(app, email, renderGranteeDeletedEmail(details)),
+    ),
   ]);
 }

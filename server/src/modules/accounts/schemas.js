@@ -40,8 +40,14 @@ export const SignIn = Type.Object(
   { token: Type.String(), user: Type.Ref('User') },
   { $id: 'SignIn' },
 );
-export const TwoStepSetup = Type.Object({ secret: Type.String(), otpauthUrl: Type.String() });
-export const RecoveryCodes = Type.Object({ recoveryCodes: Type.Array(Type.String()) });
+export const TwoStepSetup = Type.Object(
+  { secret: Type.String(), otpauthUrl: Type.String() },
+  { $id: 'TwoStepSetup' },
+);
+export const RecoveryCodes = Type.Object(
+  { recoveryCodes: Type.Array(Type.String()) },
+  { $id: 'RecoveryCodes' },
+);
 
 export const SignupBody = Type.Object({
   email: Email,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { renderCodeEmail, renderDecoyEmail } from '../../emails/challenge-emails.js';
 import { MailError } from '../../emails/mail-error.js';
+import { getAppUrl } from '../../emails/phrases.js';
 import { ApiError, createFieldError } from '../../errors.js';
 import { generateCode, requireChallenge, saveChallenge } from './challenges.js';
 import { decrementCounter, defineCounter, enforceRateLimit } from './rate-limits.js';
@@ -36,8 +37,9 @@ async function deliverChallenge(app, challenge) {
   const code = needsDecoy(purpose, hasAccount) ? null : generateCode();
   await saveChallenge(app, challenge, code);
 
-  const renderMessage = code ? renderCodeEmail : renderDecoyEmail;
-  const message = renderMessage({ purpose, code, publicUrl: settings.publicUrl });
+  const message = code
+    ? renderCodeEmail({ purpose, code, publicUrl: settings.publicUrl })
+    : renderDecoyEmail({ purpose, appUrl: getAppUrl(settings) });
   try {
     await mailer.send({ to: email, ...message });
   } catch (error) {

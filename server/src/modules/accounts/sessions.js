@@ -5,18 +5,26 @@ import { ApiError } from '../../errors.js';
 import { findAccountById } from './users.js';
 
 const REAUTHENTICATION_MINUTES = 10;
-export const UNKNOWN_DEVICE_NAME = 'Unknown device';
+const UNKNOWN_DEVICE_NAME = 'Unknown device';
 
 export const isSessionExpired = sql`${sessions.lastUsedAt} <= now() - interval '1 year'`;
 
 const isRecentlyAuthenticated = sql`${sessions.authenticatedAt} >
   now() - make_interval(mins => ${REAUTHENTICATION_MINUTES})`;
 
-/** @returns {Promise<string>} The bearer token, of which only the hash is stored. */
+/** Only the hash of the returned bearer `token` is stored. */
 export async function createSession(db, userId, deviceName) {
   const token = generateToken();
-  await db.insert(sessions).values({ userId, deviceName, tokenHash: hashToken(token) });
-  return token;
+  const [{ sessionId }] = await db
+    .insert(sessions)
+    .values({ userId, deviceName: deviceName || UNKNOWN_DEVICE_NAME, tokenHash: hashToken(token) })
+    .returning({ sessionId: sessions.id });
+  return { sessionId, token };
+}
+
+export async function findDeviceName(db, sessionId) {
+  const [session] = await db.select().from(sessions).where(eq(sessions.id, sessionId));
+  return session?.deviceName;
 }
 
 /** @returns The caller's `session` and `account`. */

@@ -1,4 +1,3 @@
-import { renderNewDeviceEmail, renderPasswordChangedEmail } from '../../emails/account-emails.js';
 import { ApiError } from '../../errors.js';
 import {
   checkCode,
@@ -7,10 +6,10 @@ import {
   listPendingSignups,
 } from './challenges.js';
 import { replacePassword } from './credential-changes.js';
+import { enqueueAccountNotice } from './notices.js';
 import { countPasswordAttempt, refundPasswordAttempt } from './password-attempts.js';
 import { verifyPassword } from './passwords.js';
-import { sendNotice } from './send-notice.js';
-import { createSession, markSessionAuthenticated, UNKNOWN_DEVICE_NAME } from './sessions.js';
+import { createSession, markSessionAuthenticated } from './sessions.js';
 import { requireSecondFactor } from './two-step.js';
 import { createAccount, findAccountByEmail, findAccountById, serializeUser } from './users.js';
 
@@ -41,9 +40,10 @@ async function rejectPendingSignup(db, { email, password }) {
   }
 }
 
-async function startSession(db, userId, deviceName) {
-  const token = await createSession(db, userId, deviceName || UNKNOWN_DEVICE_NAME);
-  return { token, user: serializeUser(await findAccountById(db, userId)) };
+async function startSession(tx, userId, deviceName) {
+  const { sessionId, token } = await createSession(tx, userId, deviceName);
+  await enqueueAccountNotice(tx, { kind: 'new_device', userId, sessionId });
+  return { token, user: serializeUser(await findAccountById(tx, userId)) };
 }
 
 export async function signInWithPassword(app, attempt) {
@@ -56,17 +56,16 @@ export async function signInWithPassword(app, attempt) {
   }
   await requireSecondFactor(app, account, twoStepCode);
 
-  const signIn = await startSession(db, account.id, deviceName);
-  await sendNotice(app, email, renderNewDeviceEmail, { deviceName });
-  return signIn;
+  return db.transaction((tx) => startSession(tx, account.id, deviceName));
 }
 
 function completeSignup({ database, keyring }, challenge, deviceName) {
-  return database.ownerDb.transaction(async (transaction) => {
-    await consumeChallenge(transaction, challenge);
-    const account = await createAccount(transaction, keyring, challenge);
+  return database.ownerDb.transaction(async (tx) => {
+    await consumeChallenge(tx, challenge);
+    const account = await createAccount(tx, keyring, challenge);
     if (!account) throw createCodeInvalidError();
-    return startSession(transaction, account.id, deviceName);
+    const { token } = await createSession(tx, account.id, deviceName);
+    return { token, user: serializeUser(account) };
   });
 }
 
@@ -79,14 +78,11 @@ export async function signInWithCode(app, attempt) {
   await requireSecondFactor(app, account, twoStepCode);
 
   const isReset = challenge.purpose === 'password_reset';
-  const signIn = await db.transaction(async (transaction) => {
-    await consumeChallenge(transaction, challenge);
-    if (isReset) await replacePassword(transaction, account, challenge.passwordHash);
-    return startSession(transaction, account.id, deviceName);
+  return db.transaction(async (tx) => {
+    await consumeChallenge(tx, challenge);
+    if (isReset) await replacePassword(tx, account, challenge.passwordHash);
+    return startSession(tx, account.id, deviceName);
   });
-  const renderNotice = isReset ? renderPasswordChangedEmail : renderNewDeviceEmail;
-  await sendNotice(app, account.email, renderNotice, { deviceName });
-  return signIn;
 }
 
 export async function reauthenticateWithPassword(app, { account, session }, attempt) {

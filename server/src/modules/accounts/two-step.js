@@ -7,6 +7,7 @@ import { credentials, recoveryCodes } from '../../db/schema/accounts.js';
 import { ApiError } from '../../errors.js';
 import { PRODUCT_NAME } from '../../html/render-card.js';
 import { normalizeCode } from './challenges.js';
+import { enqueueAccountNotice } from './notices.js';
 import { defineCounter, enforceRateLimit, resetCounter } from './rate-limits.js';
 import { updateCredentials } from './users.js';
 
@@ -104,17 +105,19 @@ export async function enableTwoStep(app, account, code) {
   const userId = account.id;
   const rows = codes.map((each) => ({ userId, codeHash: hashRecoveryCode(userId, each) }));
 
-  await app.database.ownerDb.transaction(async (transaction) => {
-    await updateWhileDisabled(transaction, userId, { totpEnabledAt: sql`now()`, totpLastStep });
-    await transaction.insert(recoveryCodes).values(rows);
+  await app.database.ownerDb.transaction(async (tx) => {
+    await updateWhileDisabled(tx, userId, { totpEnabledAt: sql`now()`, totpLastStep });
+    await tx.insert(recoveryCodes).values(rows);
+    await enqueueAccountNotice(tx, { kind: 'two_step_enabled', userId });
   });
   return codes;
 }
 
-export async function disableTwoStep(db, userId) {
-  await db.transaction(async (transaction) => {
+export async function disableTwoStep(db, { id: userId, totpEnabledAt }) {
+  await db.transaction(async (tx) => {
     const clearedColumns = { totpSecret: null, totpEnabledAt: null, totpLastStep: null };
-    await updateCredentials(transaction, userId, clearedColumns);
-    await transaction.delete(recoveryCodes).where(eq(recoveryCodes.userId, userId));
+    await updateCredentials(tx, userId, clearedColumns);
+    await tx.delete(recoveryCodes).where(eq(recoveryCodes.userId, userId));
+    if (totpEnabledAt) await enqueueAccountNotice(tx, { kind: 'two_step_disabled', userId });
   });
 }

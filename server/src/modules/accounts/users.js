@@ -36,19 +36,19 @@ export function serializeUser(account) {
 }
 
 /** Creates the account of a verified address. Returns undefined if `email` already has one. */
-export async function createAccount(transaction, keyring, { email, displayLabel, passwordHash }) {
-  const [user] = await transaction
+export async function createAccount(tx, keyring, { email, displayLabel, passwordHash }) {
+  const [user] = await tx
     .insert(users)
     .values({ email, displayLabel: displayLabel ?? '' })
     .onConflictDoNothing()
     .returning({ id: users.id });
   if (!user) return undefined;
 
-  await transaction.insert(credentials).values({ userId: user.id, passwordHash });
-  await createVault(transaction, keyring, user.id);
+  await tx.insert(credentials).values({ userId: user.id, passwordHash });
+  await createVault(tx, keyring, user.id);
   // Other pending sign-ups for the address may be a stranger's.
-  await transaction.delete(challenges).where(eq(challenges.email, email));
-  return findAccountById(transaction, user.id);
+  await tx.delete(challenges).where(eq(challenges.email, email));
+  return findAccountById(tx, user.id);
 }
 
 export async function updateUser(db, userId, changes) {
