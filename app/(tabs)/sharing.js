@@ -17,7 +17,7 @@ export default function SharingScreen() {
   const { vault, shares, query } = useSharingData();
   const activeShares = shares.filter(isShareActive);
   const endedShares = shares.filter((share) => !isShareActive(share));
-  const openInviteForm = () => router.push('/share/form');
+  const openInviteForm = () => router.navigate('/share/form');
   useRefreshOnFocus();
 
   return (

@@ -8,6 +8,7 @@ import { ShareFallback } from '../../src/components/sharing/ShareFallback';
 import { ShareHeading } from '../../src/components/sharing/ShareHeading';
 import { ShareLinks } from '../../src/components/sharing/ShareLinks';
 import { useSharingData } from '../../src/hooks/use-sharing-data';
+import { isShareInPlan } from '../../src/utils/emergency-plan';
 import { isShareActive, isShareReachable } from '../../src/utils/shares';
 
 export default function ShareDetailScreen() {
@@ -27,9 +28,9 @@ export default function ShareDetailScreen() {
         <>
           <ShareLinks share={share} />
           <AccessPreview share={share} shares={shares} messages={messages} />
-          <RevokeButton share={share} />
         </>
       )}
+      {(isShareActive(share) || isShareInPlan(share, messages)) && <RevokeButton share={share} />}
     </ScrollScreen>
   );
 }

@@ -19,6 +19,6 @@ export function useTwoStepOffer() {
       confirmLabel: t('emergency.twoStep.confirm'),
       cancelLabel: t('emergency.twoStep.cancel'),
     });
-    if (isConfirmed) router.push('/settings/two-step');
+    if (isConfirmed) router.navigate('/settings/two-step');
   };
 }

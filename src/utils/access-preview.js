@@ -23,6 +23,8 @@ function describeEmergency(t, share) {
       ? t('emergency.preview.furtherSections', { sections: formatSections(t, furtherSections) })
       : t('emergency.preview.unchanged'),
     share.canRequestAccess && t('emergency.preview.canRequest'),
+    !isShareReachable(share) &&
+      t(`emergency.preview.${share.inviteOnAccess ? 'invitedOnAccess' : 'needsAcceptance'}`),
   ];
 }
 

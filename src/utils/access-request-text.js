@@ -15,13 +15,16 @@ function isPast(timestamp) {
 }
 
 export function formatRequestTitle(t, request, vault) {
-  return t(`emergency.request.${request.status}.${getViewerRole(request, vault)}`, {
+  const stage = request.status === 'open' ? 'open' : request.reason;
+  return t(`emergency.request.heading.${stage}.${getViewerRole(request, vault)}`, {
     name: getRequesterName(t, request),
     owner: vault.ownerLabel,
   });
 }
 
+/** Null for a waiting death request, whose title already states the reason. */
 export function formatRequestReason(t, request) {
+  if (request.reason === 'death' && request.status === 'waiting') return null;
   return t(`emergency.request.reason.${request.reason}`);
 }
 

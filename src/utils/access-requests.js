@@ -16,20 +16,19 @@ export function isAccessOpen(requests) {
   return requests.some((request) => request.status === 'open');
 }
 
+export function isDeathReported(requests) {
+  return getActiveRequests(requests).some((request) => request.reason === 'death');
+}
+
 export function isDeathRequestOpen(requests) {
   return isAccessOpen(requests.filter((request) => request.reason === 'death'));
 }
 
-/** A vault has at most one active request per reason, and an open death request covers both. */
+/** A vault has one active request per reason at most. An open death request covers both. */
 export function getAvailableReasons(requests) {
   if (isDeathRequestOpen(requests)) return [];
   const activeReasons = getActiveRequests(requests).map((request) => request.reason);
   return REQUEST_REASONS.filter((reason) => !activeReasons.includes(reason));
-}
-
-/** @returns {string|null} The end of the caller's cooldown after a denied request, if running. */
-export function getRetryTime(requests, now) {
-  return requests.find(({ retryAt }) => retryAt && dayjs(retryAt).isAfter(now))?.retryAt ?? null;
 }
 
 /** @returns {number} The elapsed share of the waiting period, from 0 to 1. */

@@ -16,12 +16,13 @@ export function getDeathMessages(messages) {
   return messages.filter((message) => message.releaseOnDeath && message.status === 'private');
 }
 
-function isShareInPlan(share, messages) {
-  return (
-    share.canRequestAccess ||
-    getFurtherSections(share).length > 0 ||
-    getMessagesForShare(getDeathMessages(messages), share).length > 0
-  );
+export function hasEmergencyRights(share) {
+  return share.canRequestAccess || getFurtherSections(share).length > 0;
+}
+
+export function isShareInPlan(share, messages) {
+  const hasDeathMessage = getMessagesForShare(getDeathMessages(messages), share).length > 0;
+  return share.status !== 'revoked' && (hasEmergencyRights(share) || hasDeathMessage);
 }
 
 /**
@@ -29,9 +30,7 @@ function isShareInPlan(share, messages) {
  * @returns {{isRequesterMissing: boolean, unacceptedShares: object[]}}
  */
 export function getPlanStatus(shares, messages) {
-  const plannedShares = shares.filter(
-    (share) => share.status !== 'revoked' && isShareInPlan(share, messages),
-  );
+  const plannedShares = shares.filter((share) => isShareInPlan(share, messages));
   return {
     isRequesterMissing: plannedShares.length > 0 && getRequesters(shares).length === 0,
     unacceptedShares: plannedShares.filter((share) => !isShareReachable(share)),

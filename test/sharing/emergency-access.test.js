@@ -51,7 +51,7 @@ test('an owner plans, two grantees report a death, access opens and the owner cl
   await samApp.terminate();
 
   app = await renderApp({ user: anna, location: '/shared' });
-  await press(/Sam asked to open Margaret’s vault/);
+  await press(/Sam reported Margaret’s death/);
   await press('Confirm that Margaret has died');
   await press('Yes, I confirm');
   await screen.findByText(/The death was confirmed/);
@@ -128,7 +128,7 @@ test('lets the requester cancel a waiting request', async () => {
 test('tells a stopped requester when they can ask again', async () => {
   const { owner, grantee, requestPath } = await createPlan();
   const request = await createAccessRequest(grantee);
-  await owner.api.post(`/access-requests/${request.id}/deny`);
+  await owner.api.post(`/access-requests/${request.id}/deny`, {});
 
   await renderApp({ user: grantee, location: requestPath });
 
@@ -153,7 +153,22 @@ test('warns on Home while someone in the plan has not accepted', async () => {
 
   await renderApp({ user: owner });
 
-  expect(await screen.findByRole('button', { name: /Ruth.*can’t reach them/ })).toBeOnTheScreen();
+  expect(await screen.findByText('Your emergency plan can’t reach them')).toBeOnTheScreen();
+});
+
+test('ends the warning when the owner removes a person who declined from the plan', async () => {
+  const [owner, invitee] = await Promise.all([createUser(), createUser('Ruth')]);
+  const fields = { label: 'Ruth', inviteEmail: invitee.email, canRequestAccess: true };
+  const share = await createInvitation(owner, fields);
+  await invitee.api.post('/shares/decline', { shareId: share.id });
+  await renderApp({ user: owner });
+
+  await press('Ruth declined your invitation');
+  await press('Remove from my emergency plan');
+  await press('Remove');
+
+  await screen.findByRole('heading', { name: 'My Vault' });
+  expect(screen.queryByText('Ruth declined your invitation')).toBeNull();
 });
 
 test('offers two-step verification when the plan gets its first requester', async () => {

@@ -116,6 +116,12 @@ describe('getAccessPreview', () => {
     expect(preview.emergency[0]).toBe('Also Assets, to read only.');
   });
 
+  test('says that a pending invitee gets nothing in an emergency without accepting', () => {
+    const preview = getPreview({ status: 'pending', canRequestAccess: true });
+
+    expect(preview.emergency.at(-1)).toBe('Only if they have accepted by then.');
+  });
+
   test('promises nothing for an emergency while nobody can ask', () => {
     const preview = getPreview({ emergencySections: ['assets'] });
 

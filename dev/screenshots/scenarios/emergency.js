@@ -86,7 +86,7 @@ export const scenarios = {
     await advanceDays(owner, 2.25);
     await goToPath(page, requestPath);
     await capture(page, 'Countdown', FULL_HEIGHT);
-    await owner.api.post(`/access-requests/${request.id}/deny`);
+    await owner.api.post(`/access-requests/${request.id}/deny`, {});
     await goToPath(page, requestPath);
     await capture(page, 'Stopped');
   },
@@ -99,7 +99,7 @@ export const scenarios = {
     await advanceDays(owner, 1);
     await goToPath(page, '/shared');
     await capture(page, 'Shared With Me, request waiting');
-    await press(page, 'Sam asked');
+    await press(page, 'Sam reported');
     await capture(page, 'Confirm a death');
     await press(page, 'Confirm that Margaret has died');
     await capture(page, 'Confirm dialog');

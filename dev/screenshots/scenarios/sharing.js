@@ -63,7 +63,7 @@ export const scenarios = {
     await capture(page, 'Person, accepted', FULL_HEIGHT);
     await press(page, 'Revoke access');
     await capture(page, 'Revoke dialog');
-    await press(page, 'Keep it');
+    await press(page, 'Go back');
     await press(page, 'Change access');
     await capture(page, 'Change access');
     await press(page, 'Cancel');

@@ -24,7 +24,7 @@ export function EmergencySections({ vault, isOpen }) {
             {...SECTION_APPEARANCE[section]}
             title={t(`sections.${section}.title`)}
             subtitle={t(`sections.${section}.description`)}
-            onPress={isOpen ? () => router.push(getSectionRoute(vault.id, section)) : undefined}
+            onPress={isOpen ? () => router.navigate(getSectionRoute(vault.id, section)) : undefined}
           />
         ))}
         {sections.length === 0 && (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatGranteeDelivery } from '../../utils/access-request-text';
+import { isDeathRequestOpen } from '../../utils/access-requests';
 import { Notice } from '../common/Notice';
 import { RequestActionButton } from './RequestActionButton';
 import { RequestSummary } from './RequestSummary';
@@ -11,6 +12,13 @@ export function GranteeRequest({ vault, request }) {
       <RequestSummary request={request} vault={vault} />
       {request.reason === 'death' && (
         <Notice icon="mail-outline" message={formatGranteeDelivery(t, request)} />
+      )}
+      {vault.level === 'full' && isDeathRequestOpen([request]) && (
+        <Notice
+          icon="eye-outline"
+          color="neutral"
+          message={t('emergency.grantee.editingEnded', { owner: vault.ownerLabel })}
+        />
       )}
       {request.canConfirm && (
         <RequestActionButton action="confirm" variant="primary" request={request} vault={vault} />

@@ -1,11 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  getActiveRequests,
-  getAvailableReasons,
-  getRetryTime,
-  isAccessOpen,
-} from '../../utils/access-requests';
+import { getActiveRequests, getAvailableReasons, isAccessOpen } from '../../utils/access-requests';
 import { formatDateTime } from '../../utils/format';
 import { Notice } from '../common/Notice';
 import { ScrollScreen } from '../common/ScrollScreen';
@@ -17,11 +11,10 @@ import { RequestForm } from './RequestForm';
 
 export function GranteeRequestView({ vault, requests }) {
   const { t } = useTranslation();
-  const [openedAt] = useState(() => Date.now());
   const activeRequests = getActiveRequests(requests);
   const hasActiveRequest = activeRequests.length > 0;
   const reasons = vault.canRequestAccess ? getAvailableReasons(requests) : [];
-  const retryAt = getRetryTime(requests, openedAt);
+  const retryAt = requests.find((request) => request.retryAt)?.retryAt;
   const owner = vault.ownerLabel;
 
   return (

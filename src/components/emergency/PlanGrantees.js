@@ -22,7 +22,7 @@ export function PlanGrantees({ shares }) {
             leading={<Avatar name={share.label} />}
             title={share.label}
             subtitle={formatPlanRole(t, share)}
-            onPress={() => router.push(`/share/emergency-form?id=${share.id}`)}
+            onPress={() => router.navigate(`/share/emergency-form?id=${share.id}`)}
           >
             {!isShareReachable(share) && (
               <AppText variant="label" color="warning">
@@ -36,7 +36,7 @@ export function PlanGrantees({ shares }) {
             icon="person-add-outline"
             title={t('emergency.plan.peopleEmpty')}
             subtitle={t('emergency.plan.peopleEmptyHint')}
-            onPress={() => router.push('/share/form')}
+            onPress={() => router.navigate('/share/form')}
           />
         )}
       </RowGroup>

@@ -20,7 +20,7 @@ export function PlanWarnings() {
           color="warning"
           title={t(`emergency.notice.${share.status}`, { name: share.label })}
           subtitle={t('emergency.notice.unreachableHint')}
-          onPress={() => router.push(`/share/${share.id}`)}
+          onPress={() => router.navigate(`/share/${share.id}`)}
         />
       ))}
       {isRequesterMissing && (
@@ -29,7 +29,7 @@ export function PlanWarnings() {
           color="warning"
           title={t('emergency.notice.noRequester')}
           subtitle={t('emergency.notice.noRequesterHint')}
-          onPress={() => router.push('/share/emergency-plan')}
+          onPress={() => router.navigate('/share/emergency-plan')}
         />
       )}
     </RowGroup>

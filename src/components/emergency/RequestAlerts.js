@@ -28,13 +28,15 @@ export function RequestAlerts() {
       color="danger"
       icon="alert-circle"
       title={formatRequestTitle(t, request, vault)}
-      message={[formatRequestReason(t, request), formatRequestTime(t, request, vault)].join('\n')}
+      message={[formatRequestReason(t, request), formatRequestTime(t, request, vault)]
+        .filter(Boolean)
+        .join('\n')}
     >
       <DenyButton request={request} />
       <Button
         variant="secondary"
         label={t('emergency.notice.details')}
-        onPress={() => router.push(`/vault/${vaultId}/access-request?id=${request.id}`)}
+        onPress={() => router.navigate(`/vault/${vaultId}/access-request?id=${request.id}`)}
       />
     </Notice>
   ));

@@ -16,6 +16,7 @@ export function RequestForm({ vault, reasons }) {
   const createRequest = useCreateAccessRequest(vault.id);
   const [selectedReason, setSelectedReason] = useState(null);
   const owner = vault.ownerLabel;
+  const isReasonSelected = reasons.includes(selectedReason);
   const { error } = createRequest;
 
   async function submitRequest() {
@@ -59,12 +60,14 @@ export function RequestForm({ vault, reasons }) {
           }
         />
       )}
-      <Button
-        label={t('emergency.grantee.submit')}
-        isDisabled={!reasons.includes(selectedReason)}
-        isLoading={createRequest.isPending}
-        onPress={submitRequest}
-      />
+      {(isReasonSelected || reasons.length > 1) && (
+        <Button
+          label={t('emergency.grantee.submit')}
+          isDisabled={!isReasonSelected}
+          isLoading={createRequest.isPending}
+          onPress={submitRequest}
+        />
+      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function RequestRow({ vault, request }) {
       color={isOpen ? 'success' : 'warning'}
       title={formatRequestTitle(t, request, vault)}
       subtitle={formatRequestTime(t, request, vault)}
-      onPress={() => router.push(`/vault/${vault.id}/access-request`)}
+      onPress={() => router.navigate(`/vault/${vault.id}/access-request`)}
     >
       {request.canConfirm && (
         <AppText variant="label" color="accent">

@@ -20,7 +20,7 @@ export function TwoStepNotice() {
         isCompact
         variant="secondary"
         label={t('emergency.twoStep.action')}
-        onPress={() => router.push('/settings/two-step')}
+        onPress={() => router.navigate('/settings/two-step')}
       />
     </Notice>
   );

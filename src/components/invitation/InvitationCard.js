@@ -10,7 +10,7 @@ export function InvitationCard({ invitation }) {
     <SummaryCard
       title={t('sharing.shared.invitedBy', { name: invitation.ownerLabel })}
       message={t('sharing.shared.openInvitation', { date: formatShortDate(invitation.expiresAt) })}
-      onPress={() => router.push(`/invitation?shareId=${invitation.shareId}`)}
+      onPress={() => router.navigate(`/invitation?shareId=${invitation.shareId}`)}
     />
   );
 }

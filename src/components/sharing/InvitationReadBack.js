@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 
 /** The body of the dialog before sending. `messages` are already addressed to the invitee. */
-export function InvitationReadBack({ fields, messages }) {
+export function InvitationReadBack({ fields, messages, clearsEmergencyRights }) {
   const { t } = useTranslation();
   const releasedMessages = messages.filter((message) => message.status === 'released');
   const deathMessages = getDeathMessages(messages);
@@ -30,6 +30,9 @@ export function InvitationReadBack({ fields, messages }) {
           icon="leaf-outline"
           message={t('sharing.confirmSend.onDeath', { titles: formatTitles(t, deathMessages) })}
         />
+      )}
+      {clearsEmergencyRights && (
+        <Notice color="warning" message={t('sharing.confirmSend.planCleared')} />
       )}
     </>
   );

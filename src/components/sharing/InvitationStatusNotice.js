@@ -45,7 +45,7 @@ export function InvitationStatusNotice({ share }) {
         <Button
           icon="person-add-outline"
           label={t('sharing.detail.inviteAgain')}
-          onPress={() => router.push(`/share/form?id=${share.id}`)}
+          onPress={() => router.navigate(`/share/form?id=${share.id}`)}
         />
       )}
     </Notice>

@@ -29,7 +29,7 @@ export function PlanLinks({ vault, shares }) {
           color="teal"
           title={t('emergency.title')}
           subtitle={planSummary}
-          onPress={() => router.push('/share/emergency-plan')}
+          onPress={() => router.navigate('/share/emergency-plan')}
         />
         <ListRow
           icon="list-outline"
@@ -38,7 +38,7 @@ export function PlanLinks({ vault, shares }) {
           subtitle={
             latestActivity ? formatActivity(t, latestActivity) : t('sharing.plan.activityHint')
           }
-          onPress={() => router.push(`/vault/${vault.id}/activity`)}
+          onPress={() => router.navigate(`/vault/${vault.id}/activity`)}
         />
       </RowGroup>
     </>

@@ -21,7 +21,7 @@ export function RevokedVaultCard({ vault }) {
         }
         title={t('sharing.vault.title', { name: vault.ownerLabel })}
         subtitle={t('sharing.accessRemoved.title')}
-        onPress={() => router.push(`/vault/${vault.id}`)}
+        onPress={() => router.navigate(`/vault/${vault.id}`)}
         trailing={
           <Button
             isCompact

@@ -15,7 +15,7 @@ export function ShareCard({ share }) {
   const router = useRouter();
   const isLargeText = useIsLargeText();
   return (
-    <Card onPress={() => router.push(`/share/${share.id}`)} style={styles.row}>
+    <Card onPress={() => router.navigate(`/share/${share.id}`)} style={styles.row}>
       {!isLargeText && <Avatar name={share.label} />}
       <View style={styles.text}>
         <ShareName share={share} />

@@ -7,6 +7,7 @@ import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useCurrentUser } from '../../hooks/use-session';
 import { useSaveShare } from '../../hooks/use-shares';
 import { useToast } from '../../hooks/use-toast';
+import { hasEmergencyRights } from '../../utils/emergency-plan';
 import {
   findShareByEmail,
   getInviteEmailError,
@@ -46,10 +47,17 @@ export function ShareForm({ share, shares, messages }) {
     // The server reuses the row of an earlier share with this email, and its messages with it.
     const reusedShare = editedShare ?? findShareByEmail(shares, fields.inviteEmail);
     const addressedMessages = reusedShare ? getMessagesForShare(messages, reusedShare) : [];
+    const clearsEmergencyRights = !editedShare && reusedShare && hasEmergencyRights(reusedShare);
     return confirm({
       icon: 'paper-plane-outline',
       title: t('sharing.confirmSend.title', { name: fields.label }),
-      children: <InvitationReadBack fields={fields} messages={addressedMessages} />,
+      children: (
+        <InvitationReadBack
+          fields={fields}
+          messages={addressedMessages}
+          clearsEmergencyRights={clearsEmergencyRights}
+        />
+      ),
       confirmLabel: t('sharing.confirmSend.confirm'),
       cancelLabel: t('sharing.confirmSend.cancel'),
     });

@@ -14,14 +14,14 @@ export function ShareLinks({ share }) {
         icon="key-outline"
         title={t(isShareReachable(share) ? 'sharing.detail.edit' : 'sharing.detail.editInvitation')}
         subtitle={formatAccess(t, share)}
-        onPress={() => router.push(`/share/form?id=${share.id}`)}
+        onPress={() => router.navigate(`/share/form?id=${share.id}`)}
       />
       <ListRow
         icon="hourglass-outline"
         color="teal"
         title={t('emergency.title')}
         subtitle={formatPlanRole(t, share)}
-        onPress={() => router.push(`/share/emergency-form?id=${share.id}`)}
+        onPress={() => router.navigate(`/share/emergency-form?id=${share.id}`)}
       />
     </RowGroup>
   );

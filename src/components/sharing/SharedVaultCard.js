@@ -22,7 +22,7 @@ export function SharedVaultCard({ vault }) {
         leading={<Avatar name={vault.ownerLabel} />}
         title={t('sharing.vault.title', { name: vault.ownerLabel })}
         subtitle={formatVaultAccess(t, vault)}
-        onPress={() => router.push(`/vault/${vault.id}`)}
+        onPress={() => router.navigate(`/vault/${vault.id}`)}
       />
       {request && <RequestRow vault={vault} request={request} />}
       {vault.sections.length > 0 && (
@@ -31,7 +31,7 @@ export function SharedVaultCard({ vault }) {
             icon="compass-outline"
             label={t('sharing.vault.startHere')}
             aria-label={t('sharing.shared.startHereLabel', { name: vault.ownerLabel })}
-            onPress={() => router.push(`/vault/${vault.id}/emergency-summary`)}
+            onPress={() => router.navigate(`/vault/${vault.id}/emergency-summary`)}
           />
         </View>
       )}

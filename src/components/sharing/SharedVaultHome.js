@@ -2,9 +2,12 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAccessRequests } from '../../hooks/use-access-requests';
 import { useMessages } from '../../hooks/use-messages';
-import { getActiveRequests } from '../../utils/access-requests';
+import { getActiveRequests, isDeathReported } from '../../utils/access-requests';
+import { isConnectionError } from '../../utils/api-error';
 import { Badge } from '../common/Badge';
 import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { QueryState } from '../common/QueryState';
 import { RowGroup } from '../common/RowGroup';
 import { ScrollScreen } from '../common/ScrollScreen';
@@ -42,19 +45,35 @@ export function SharedVaultHome({ vault }) {
         <SummaryCard
           title={t('sharing.vault.startHere')}
           message={t('sharing.vault.startHereHint')}
-          onPress={() => router.push(`/vault/${vault.id}/emergency-summary`)}
+          onPress={() => router.navigate(`/vault/${vault.id}/emergency-summary`)}
         />
       )}
       <RowGroup>
         {activeRequests.map((request) => (
           <RequestRow key={request.id} vault={vault} request={request} />
         ))}
+        {hasSections && isDeathReported(requests) && (
+          <ListRow
+            icon="checkmark-done-outline"
+            color="violet"
+            title={t('sharing.vault.checklist')}
+            subtitle={t('sharing.vault.checklistHint')}
+            onPress={() => router.navigate(`/vault/${vault.id}/checklist`)}
+          />
+        )}
       </RowGroup>
       <ReceivedMessages vaultId={vault.id} />
       {hasSections && (
         <>
           <SectionHeading title={t('sharing.vault.sections')} trailing={accessBadge} />
           <SectionGrid vaultId={vault.id} sections={vault.sections} />
+          {!messages.data && isConnectionError(messages.error) && (
+            <Notice
+              icon="mail-outline"
+              color="neutral"
+              message={t('sharing.vault.messagesUnavailable')}
+            />
+          )}
           <SectionHeading title={t('sharing.vault.more')} />
         </>
       )}

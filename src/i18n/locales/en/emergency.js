@@ -43,7 +43,7 @@ export default {
   form: {
     title: 'Plan for {{name}}',
     canRequestAccess: '{{name}} can ask for emergency access',
-    canRequestAccessHint: 'You are always told, and can stop it.',
+    canRequestAccessHint: 'We always tell you first.',
     inviteOnAccess: 'Invite {{name}} again when access opens',
     inviteOnAccessHint: 'Only if they still haven’t accepted by then.',
     sections: 'What else opens to {{name}}, to read only',
@@ -65,6 +65,8 @@ export default {
     unchanged: 'The same as today.',
     furtherSections: 'Also {{sections}}, to read only.',
     canRequest: 'Can ask for access.',
+    needsAcceptance: 'Only if they have accepted by then.',
+    invitedOnAccess: 'If they haven’t accepted by then, they are invited again.',
     asEmergency: 'The same as in an emergency.',
     editingEnds: 'Every section, but can no longer change anything.',
     deathMessages_one: 'Gets your message {{titles}}.',
@@ -82,22 +84,29 @@ export default {
   request: {
     title: 'Access request',
     reason: { emergency: 'Reason: a medical emergency', death: 'Reason: a death was reported' },
-    waiting: {
-      owner: '{{name}} asked to open your vault',
-      requester: 'You asked to open {{owner}}’s vault',
-      grantee: '{{name}} asked to open {{owner}}’s vault',
-    },
-    open: {
-      owner: 'Emergency access to your vault is open',
-      requester: 'Emergency access is open',
-      grantee: 'Emergency access is open',
+    heading: {
+      emergency: {
+        owner: '{{name}} asked to open your vault',
+        requester: 'You asked to open {{owner}}’s vault',
+        grantee: '{{name}} asked to open {{owner}}’s vault',
+      },
+      death: {
+        owner: '{{name}} reported your death',
+        requester: 'You reported {{owner}}’s death',
+        grantee: '{{name}} reported {{owner}}’s death',
+      },
+      open: {
+        owner: 'Emergency access to your vault is open',
+        requester: 'Emergency access is open',
+        grantee: 'Emergency access is open',
+      },
     },
     unknownRequester: 'A trusted person',
     progress: 'Waiting time',
     remaining: '{{duration}} left',
     overdue: 'The wait is over. This will update as soon as the phone connects.',
-    ownerDeadline: 'Opens {{date}} unless you stop it',
-    granteeDeadline: 'Opens {{date}} unless {{owner}} stops it',
+    ownerDeadline: 'Access opens {{date}} unless you stop it',
+    granteeDeadline: 'Access opens {{date}} unless {{owner}} stops it',
     opened: '{{name}} asked. Open since {{date}}',
     openedByYou: 'You asked. Open since {{date}}',
     emptyTitle: 'No request is waiting',
@@ -144,6 +153,7 @@ export default {
     isOpen: 'Now open to you',
     noFurtherSectionsHint: 'Other people may get sections that {{owner}} chose for them',
     submit: 'Ask for access',
+    editingEnded: 'The vault is now kept as {{owner}} left it. Nobody can change it.',
     confirmationNeeded: 'You can confirm this report',
     cooldown: '{{owner}} stopped your last request. You can ask again {{date}}.',
     mailFailed:

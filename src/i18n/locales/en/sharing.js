@@ -71,6 +71,8 @@ export default {
     },
     released: 'They will get these released messages: {{titles}}.',
     onDeath: 'After your death they will get: {{titles}}.',
+    planCleared:
+      'A new invitation clears their emergency access. You can set it up again afterwards.',
     confirm: 'Yes, send it',
     cancel: 'Go back',
   },
@@ -101,15 +103,25 @@ export default {
       title: 'Revoke {{name}}’s access?',
       message:
         'It ends at once, for your messages too. The copy on their phone is removed the next time it connects.',
+      confirm: 'Revoke',
+      done: '{{name}} no longer has access',
     },
     pending: {
       button: 'Revoke invitation',
       title: 'Revoke {{name}}’s invitation?',
       message: 'The link in their email will stop working. You can invite them again later.',
+      confirm: 'Revoke',
+      done: 'Invitation revoked',
     },
-    confirm: 'Revoke',
-    cancel: 'Keep it',
-    done: '{{name}} no longer has access',
+    ended: {
+      button: 'Remove from my emergency plan',
+      title: 'Remove {{name}} from your plan?',
+      message:
+        'Your messages to them are kept, but can’t be delivered unless you invite them again.',
+      confirm: 'Remove',
+      done: '{{name}} is no longer in your plan',
+    },
+    cancel: 'Go back',
   },
   shared: {
     title: 'Shared With Me',
@@ -131,6 +143,7 @@ export default {
     canEdit: 'You can edit',
     messagesOnlyTitle: 'Nothing to read yet',
     messagesOnlyMessage: 'When {{name}} releases a message to you, you’ll find it here.',
+    messagesUnavailable: 'Any messages left for you will appear when you’re back online.',
     more: 'More',
     checklist: 'The first days',
     checklistHint: 'A gentle checklist after a death',
