@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import {
   AESEncryptionKey,
   AESKeySize,
@@ -18,15 +19,6 @@ async function decryptBytes(key, bytes) {
   return plaintext.subarray(0, bytes.length - sealedData.ivSize - sealedData.tagSize);
 }
 
-function decodeBase64(base64) {
-  const binary = atob(base64);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index += 1) {
-    bytes[index] = binary.charCodeAt(index);
-  }
-  return bytes;
-}
-
 /** AES-256-GCM. A key is a base64 string; a ciphertext is IV || encrypted bytes || tag. */
 export const crypto = {
   createId: () => randomUUID(),
@@ -45,6 +37,6 @@ export const crypto = {
   },
   async decryptText(key, base64) {
     // The Android implementation of fromCombined() accepts bytes only, despite its type.
-    return new TextDecoder().decode(await decryptBytes(key, decodeBase64(base64)));
+    return new TextDecoder().decode(await decryptBytes(key, toByteArray(base64)));
   },
 };

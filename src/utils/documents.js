@@ -75,7 +75,7 @@ export function getViewableFile(document) {
 
 /** A row whose ciphertext is damaged has no name. */
 export function getDocumentName(t, document) {
-  return document.fileName || t('documents.unreadableName');
+  return document.fileName || t('records.damaged.title');
 }
 
 export function getCategoryLabel(t, category) {

@@ -14,7 +14,11 @@ export function getPreviousZoomStep(zoom) {
   return ZOOM_STEPS.filter((step) => step < zoom).at(-1) ?? MIN_ZOOM;
 }
 
-/** Returns the scroll offset that keeps the viewport's center when content scales by `factor`. */
-export function getCenteredOffset(offset, viewportLength, factor) {
+/**
+ * Returns the scroll offset that keeps the viewport's center when content scales by `factor`.
+ * An offset of 0 stays, so that the beginning of the text remains in view.
+ */
+export function getZoomedOffset(offset, viewportLength, factor) {
+  if (offset === 0) return 0;
   return Math.max(0, (offset + viewportLength / 2) * factor - viewportLength / 2);
 }

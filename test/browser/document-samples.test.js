@@ -9,7 +9,7 @@ import { downloadDocument, getDocumentsPath, listDocuments } from '../support/do
 import { chooseFile, getImageInkRatio, getPageInkRatio } from './support/document-controls.js';
 import { fillField, launchBrowser, openApp, press, waitForText } from './support/index.js';
 
-const { SAMPLE_DIRECTORY } = process.env;
+const SAMPLE_DIRECTORY = process.env.SAMPLE_DIRECTORY;
 // Both phone platforms decode HEIC, but Chromium does not.
 const UNDECODABLE_TYPE = 'image/heic';
 

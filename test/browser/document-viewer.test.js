@@ -125,10 +125,11 @@ test('turns rotated camera photos into upright PDF pages', async () => {
     permissions: ['camera'],
   });
   const photo = { name: 'photo.jpg', buffer: await createPagePhoto() };
-  await chooseFile(page, 'Take the first photo', photo);
-  await chooseFile(page, 'Add another page', photo);
+  await chooseFile(page, 'Take a photo', photo);
+  await chooseFile(page, 'Add a page', photo);
 
-  await press(page, 'Continue with 2 pages');
+  await waitForText(page, 'Page 2 of 2');
+  await press(page, 'Continue');
   await press(page, 'Look at it first');
 
   assert.ok((await getPageInkRatio(page, 2)) > 0);

@@ -149,13 +149,13 @@ test('keeps a picked file while the app is locked', async () => {
 test('joins the reviewed camera pages into one PDF, named after its category', async () => {
   const app = await openDocuments();
   await chooseSource('On paper');
-  for (const label of ['Take the first photo', 'Add another page', 'Add another page']) {
+  for (const label of ['Take a photo', 'Add a page', 'Add a page']) {
     app.pickers.queueFile({ bytes: JPEG_BYTES });
     await press(label);
   }
   await press('Remove page 3');
   await press('Remove');
-  await press('Continue with 2 pages');
+  await press('Continue');
   await press('Trust', 'radio');
   await submitForm();
   await screen.findByText(/^Trust · /);
@@ -166,12 +166,25 @@ test('joins the reviewed camera pages into one PDF, named after its category', a
   expect(app.files.temporaryFiles.size).toBe(0);
 });
 
+test('restores photographed pages after the app is terminated', async () => {
+  const app = await openDocuments();
+  await chooseSource('On paper');
+  app.pickers.queueFile({ bytes: JPEG_BYTES });
+  await press('Take a photo');
+  await screen.findByRole('button', { name: 'Continue', disabled: false });
+  await app.terminate();
+
+  await renderApp({ adapters: app.adapters, location: getDocumentsPath(app.user, 'scan') });
+
+  expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
+});
+
 test('offers the system settings when the camera is denied', async () => {
   const app = await openDocuments();
   app.pickers.isCameraAllowed = false;
   await chooseSource('On paper');
 
-  await press('Take the first photo');
+  await press('Take a photo');
   await press('Open settings');
 
   expect(app.linking.openSettings).toHaveBeenCalled();

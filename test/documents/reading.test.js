@@ -136,9 +136,9 @@ test('shows the newer version after a conflict, and keeps the typed text', async
   await fillField('Name', 'House deed');
   await owner.api.put(`/documents/${document.id}`, { ...document, fileName: 'Cabin deed' });
   await press('Save');
-  await screen.findByText(/^Cabin deed · Other/);
+  await screen.findByText('Cabin deed');
 
-  await press('Save');
+  await press(/^Save/);
 
   expect(await screen.findByRole('heading', { name: 'House deed' })).toBeOnTheScreen();
 });

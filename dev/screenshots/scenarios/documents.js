@@ -19,7 +19,7 @@ import { DOCUMENTS } from '../../server/sample-family/documents.js';
 import { renderPdf } from '../../server/sample-family/render-pdf.js';
 
 const LONG_NAME =
-  'Amended and restated deed for the lake cabin, with the survey and both easements.pdf';
+  'Amended and restated deed for the lake cabin, with the survey and both easements.jpg';
 
 async function createOwnerWithDocuments() {
   const owner = await createUser();
@@ -58,7 +58,7 @@ export const scenarios = {
     await submitForm(page);
     await capture(page, 'New document, error');
     await press(page, 'Other', 'radio');
-    await addFault(user, 'POST', '/documents', { status: 503 });
+    await addFault(user, 'POST', '/documents', { status: 422, code: 'limit_exceeded' });
     await submitForm(page);
     await waitForText(page, 'The upload didn’t finish');
     await devApi.delete('/dev/faults', { params: { token: user.token } });
@@ -95,17 +95,17 @@ export const scenarios = {
     });
     const photo = { name: 'photo.jpg', buffer: await createPagePhoto() };
     await capture(page, 'Scan, empty');
-    await chooseFile(page, 'Take the first photo', photo);
-    await chooseFile(page, 'Add another page', photo);
-    await waitForText(page, 'Continue with 2 pages');
+    await chooseFile(page, 'Take a photo', photo);
+    await chooseFile(page, 'Add a page', photo);
+    await waitForText(page, 'Page 2 of 2');
     await capture(page, 'Scan, two pages');
     await page.context().clearPermissions();
     await page.context().grantPermissions([]);
-    await press(page, 'Add another page');
-    await waitForText(page, 'The camera is turned off');
+    await press(page, 'Add a page');
+    await waitForText(page, 'Allow the camera');
     await capture(page, 'Scan, camera denied');
     await press(page, 'Cancel');
-    await press(page, 'Continue with 2 pages');
+    await press(page, 'Continue');
     await press(page, 'Look at it first');
     await page.locator('canvas').first().waitFor();
     await capture(page, 'Scan, preview');

@@ -15,7 +15,7 @@ function getCurrentPageNumber(scroller) {
 
 /** Runs in a WebView. Draws pages to canvases only: links and scripts in the file are inert. */
 export default function PdfPages(props) {
-  const { zoom, backgroundColor, onZoomChange, onPageChange, onError } = props;
+  const { name, zoom, backgroundColor, onZoomChange, onPageChange, onError } = props;
   const scrollerRef = useRef(null);
   const pageNumberRef = useRef(1);
   const loaded = usePdfDocument(props);
@@ -37,6 +37,7 @@ export default function PdfPages(props) {
     <div
       ref={scrollerRef}
       role="document"
+      aria-label={name}
       tabIndex={0}
       style={{ ...styles.scroller, backgroundColor }}
       onScroll={handleScroll}

@@ -1,5 +1,5 @@
+import { fromByteArray } from 'base64-js';
 import { Asset } from 'expo-asset';
-import { encodeBase64 } from './base64';
 import PdfPages from './PdfPages';
 
 // Without the two decoders pdf.js renders CCITT, JBIG2 and JPEG 2000 scans blank and reports no
@@ -20,14 +20,14 @@ const WEB_VIEW_PROPS = {
 /** The native side of the viewer. The WebView bridge carries only JSON, so bytes go as base64. */
 export function PdfViewerHost({ files, uri, ...props }) {
   async function readChunk(offset, length) {
-    return encodeBase64(await files.readChunk(uri, offset, length));
+    return fromByteArray(await files.readChunk(uri, offset, length));
   }
 
   async function readResource(fileName) {
     const resourceModule = RESOURCE_MODULES[fileName];
     if (!resourceModule) throw new Error(`PDF resource ${fileName} is not bundled`);
     const [asset] = await Asset.loadAsync(resourceModule);
-    return encodeBase64(await files.readBytes(asset.localUri));
+    return fromByteArray(await files.readBytes(asset.localUri));
   }
 
   return (

@@ -8,8 +8,9 @@ const PdfViewerHost = lazy(() =>
 /**
  * Returns a component that shows the PDF at `uri`, read through `files`.
  *
- * Props: `uri`, `password`, `zoom` (1 fits the width), `backgroundColor`, `onLoad(pageCount)`,
- * `onPageChange(pageNumber)`, `onZoomChange(zoom)`, `onPasswordRequired()`, `onError()`.
+ * Props: `uri`, `name`, `password`, `zoom` (1 fits the width), `backgroundColor`,
+ * `onLoad(pageCount)`, `onPageChange(pageNumber)`, `onZoomChange(zoom)`, `onPasswordRequired()`,
+ * `onError()`.
  */
 export function createPdfViewer(files) {
   return function PdfViewer(props) {

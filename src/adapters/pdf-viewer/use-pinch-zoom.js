@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { clampZoom, getCenteredOffset } from '../../utils/zoom';
+import { clampZoom, getZoomedOffset } from '../../utils/zoom';
 
 function getTouchDistance({ touches }) {
   return Math.hypot(
@@ -10,7 +10,7 @@ function getTouchDistance({ touches }) {
 
 /**
  * Follows a two-finger pinch inside the WebView and reports it once, when it ends. Keeps the
- * center of `scrollerRef` in place whenever the zoom changes.
+ * reading position of `scrollerRef` whenever the zoom changes.
  */
 export function usePinchZoom({ scrollerRef, zoom, onZoomChange }) {
   const [pinchZoom, setPinchZoom] = useState(null);
@@ -24,8 +24,8 @@ export function usePinchZoom({ scrollerRef, zoom, onZoomChange }) {
     const view = viewRef.current;
     const factor = displayedZoom / view.zoom;
     view.zoom = displayedZoom;
-    view.left = getCenteredOffset(view.left, scroller.clientWidth, factor);
-    view.top = view.top === 0 ? 0 : getCenteredOffset(view.top, scroller.clientHeight, factor);
+    view.left = getZoomedOffset(view.left, scroller.clientWidth, factor);
+    view.top = getZoomedOffset(view.top, scroller.clientHeight, factor);
     scroller.scrollTo(view.left, view.top);
   }, [displayedZoom, scrollerRef]);
 

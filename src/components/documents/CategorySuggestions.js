@@ -12,7 +12,11 @@ export function CategorySuggestions({ documents, onSelect }) {
 
   return (
     <>
-      <SectionHeading title={t('documents.list.suggestions')} />
+      <SectionHeading
+        title={t(
+          documents.length === 0 ? 'records.list.firstSuggestions' : 'records.list.suggestions',
+        )}
+      />
       <ChipGroup>
         {categories.map((category) => (
           <Chip
@@ -20,9 +24,7 @@ export function CategorySuggestions({ documents, onSelect }) {
             icon="add"
             iconColor="accent"
             label={getCategoryLabel(t, category)}
-            aria-label={t('documents.list.addCategory', {
-              category: getCategoryLabel(t, category),
-            })}
+            aria-label={t('records.list.addSuggestion', { name: getCategoryLabel(t, category) })}
             onPress={() => onSelect(category)}
           />
         ))}

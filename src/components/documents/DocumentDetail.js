@@ -1,7 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDocumentDeletion } from '../../hooks/use-document-actions';
+import { StyleSheet, View } from 'react-native';
+import { useDeleteDocument } from '../../hooks/use-documents';
+import { useRecordDeletion } from '../../hooks/use-record-deletion';
 import { useVault } from '../../hooks/use-vaults';
+import { spacing } from '../../theme';
 import {
   getCategoryLabel,
   getDocumentIcon,
@@ -16,18 +19,20 @@ import { DetailField } from '../common/DetailField';
 import { DetailHeading } from '../common/DetailHeading';
 import { RowGroup } from '../common/RowGroup';
 import { ScrollScreen } from '../common/ScrollScreen';
+import { AudienceNotice } from '../records/AudienceNotice';
 import { OfflineCopySetting } from './OfflineCopySetting';
-import { SaveCopyButton } from './SaveCopyButton';
+import { SaveDocumentButton } from './SaveDocumentButton';
 
 export function DocumentDetail({ document }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { id, vaultId, originalLocation, signedOn } = document;
   const vault = useVault(vaultId);
-  const deleteDocument = useConfirmedDocumentDeletion(vaultId);
+  const deleteRecord = useRecordDeletion(useDeleteDocument(vaultId));
+  const name = getDocumentName(t, document);
 
   async function handleDelete() {
-    if (await deleteDocument(document)) router.dismissTo(getSectionRoute(vaultId, 'documents'));
+    if (await deleteRecord(id, name)) router.dismissTo(getSectionRoute(vaultId, 'documents'));
   }
 
   const openForm = () => router.push(getDocumentsRoute(vaultId, 'form', { id }));
@@ -43,7 +48,7 @@ export function DocumentDetail({ document }) {
       <DetailHeading
         icon={getDocumentIcon(document)}
         color="info"
-        title={getDocumentName(t, document)}
+        title={name}
         subtitle={joinDetails([
           getCategoryLabel(t, document.category),
           formatFileSize(document.sizeBytes),
@@ -51,12 +56,12 @@ export function DocumentDetail({ document }) {
       />
       <RowGroup>
         <DetailField
-          label={t('documents.detail.originalLocation')}
+          label={t('documents.fields.originalLocation')}
           value={originalLocation ?? t('documents.detail.notRecorded')}
           valueColor={originalLocation ? 'text' : 'supporting'}
         />
         {signedOn && (
-          <DetailField label={t('documents.detail.signedOn')} value={formatLongDate(signedOn)} />
+          <DetailField label={t('documents.fields.signedOn')} value={formatLongDate(signedOn)} />
         )}
         <DetailField
           label={t('documents.detail.added')}
@@ -66,13 +71,22 @@ export function DocumentDetail({ document }) {
       <RowGroup>
         <OfflineCopySetting document={document} />
       </RowGroup>
-      <Button
-        variant="secondary"
-        icon="eye-outline"
-        label={t('documents.detail.open')}
-        onPress={() => router.dismissTo(getDocumentsRoute(vaultId, 'viewer', { id }))}
-      />
-      <SaveCopyButton document={document} />
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          icon="eye-outline"
+          label={t('documents.detail.open')}
+          onPress={() => router.dismissTo(getDocumentsRoute(vaultId, 'viewer', { id }))}
+          style={styles.action}
+        />
+        <SaveDocumentButton document={document} style={styles.action} />
+      </View>
+      <AudienceNotice vaultId={vaultId} section="documents" />
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -6,6 +6,8 @@ import { ChipField } from '../common/ChipField';
 import { DateField } from '../common/DateField';
 import { TextField } from '../common/TextField';
 
+const MAX_FILE_NAME_LENGTH = 255;
+
 export function DocumentFields({ control, onCategoryChange }) {
   const { t } = useTranslation();
   return (
@@ -23,10 +25,10 @@ export function DocumentFields({ control, onCategoryChange }) {
       <TextField
         control={control}
         name="fileName"
-        label={t('documents.form.fileName')}
+        label={t('documents.fields.fileName')}
         placeholder={t('documents.form.fileNamePlaceholder')}
         requiredMessage={t('documents.form.fileNameRequired')}
-        maxLength={TEXT_LIMITS.short}
+        maxLength={MAX_FILE_NAME_LENGTH}
         autoComplete="off"
       />
       <TextField

@@ -7,31 +7,36 @@ import {
   getDocumentsRoute,
 } from '../../utils/documents';
 import { formatDate, formatFileSize, joinDetails } from '../../utils/format';
-import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { OfflineStatusLine } from './OfflineStatusLine';
 
-/** A row of a RowGroup that opens the viewer. The `summary` variant leaves out size and date. */
+const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+
+function getSubtitle(t, { category, sizeBytes, createdAt, originalLocation }, variant) {
+  const categoryLabel = getCategoryLabel(t, category);
+  if (variant === 'summary') {
+    if (!originalLocation) return categoryLabel;
+    return `${categoryLabel}\n${t('documents.original', { location: originalLocation })}`;
+  }
+  const fileDetails = [formatFileSize(sizeBytes), formatDate(createdAt)];
+  return joinDetails([categoryLabel, ...fileDetails.map(preventWrapping)]);
+}
+
+/** A row of a RowGroup that opens the viewer. `summary` says where the paper original is. */
 export function DocumentRow({ document, variant = 'list' }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id, vaultId, originalLocation } = document;
-  const fileDetails =
-    variant === 'list' ? [formatFileSize(document.sizeBytes), formatDate(document.createdAt)] : [];
 
   return (
     <ListRow
       icon={getDocumentIcon(document)}
       color="info"
       title={getDocumentName(t, document)}
-      subtitle={joinDetails([getCategoryLabel(t, document.category), ...fileDetails])}
-      onPress={() => router.push(getDocumentsRoute(vaultId, 'viewer', { id }))}
+      subtitle={getSubtitle(t, document, variant)}
+      onPress={() =>
+        router.push(getDocumentsRoute(document.vaultId, 'viewer', { id: document.id }))
+      }
     >
-      {Boolean(originalLocation) && (
-        <AppText variant="supporting" numberOfLines={variant === 'list' ? 2 : undefined}>
-          {t('documents.original', { location: originalLocation })}
-        </AppText>
-      )}
       <OfflineStatusLine document={document} />
     </ListRow>
   );

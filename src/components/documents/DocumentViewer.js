@@ -10,7 +10,7 @@ import { Screen } from '../common/Screen';
 import { DownloadError } from './DownloadError';
 import { FileViewer } from './FileViewer';
 import { OpeningIndicator } from './OpeningIndicator';
-import { SaveCopyButton } from './SaveCopyButton';
+import { SaveDocumentButton } from './SaveDocumentButton';
 
 export function DocumentViewer({ document }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function DocumentViewer({ document }) {
         style={styles.action}
       />
       {!isLargeText && !error && (
-        <SaveCopyButton isCompact document={document} style={styles.action} />
+        <SaveDocumentButton isCompact document={document} style={styles.action} />
       )}
     </View>
   );

@@ -38,7 +38,7 @@ export function DownloadError({ document, error, onRetry }) {
         <Notice
           color="info"
           icon="location-outline"
-          title={t('documents.detail.originalLocation')}
+          title={t('documents.fields.originalLocation')}
           message={document.originalLocation}
         />
       )}

@@ -1,70 +1,31 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useUpdateDocument } from '../../hooks/use-documents';
-import { useDraft } from '../../hooks/use-draft';
-import { useToast } from '../../hooks/use-toast';
-import { getCategoryLabel } from '../../utils/documents';
-import { formatDate, joinDetails } from '../../utils/format';
-import { FormScreen } from '../common/FormScreen';
-import { Notice } from '../common/Notice';
+import { useRecordForm } from '../../hooks/use-record-editor';
+import { RecordEditor } from '../records/RecordEditor';
 import { DocumentFields } from './DocumentFields';
 
-function describeDocument(t, { fileName, category, originalLocation, signedOn }) {
-  return joinDetails([
-    fileName,
-    getCategoryLabel(t, category),
-    originalLocation && t('documents.original', { location: originalLocation }),
-    signedOn && t('documents.form.signed', { date: formatDate(signedOn) }),
-  ]);
-}
+const FORM_FIELDS = ['category', 'fileName', 'originalLocation', 'signedOn'];
 
-export function EditDocumentForm({ document }) {
+export function EditDocumentForm({ document, documentsQuery }) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const { id, vaultId, category, fileName, originalLocation, signedOn, version } = document;
-  const updateDocument = useUpdateDocument(vaultId);
-  const form = useForm({
-    defaultValues: {
-      category,
-      fileName,
-      originalLocation: originalLocation ?? '',
-      signedOn,
-      version,
-    },
-  });
-  const { isRestored, clearDraft } = useDraft(form, `vault/${vaultId}/documents/drafts/${id}`);
-  const leaveScreen = useDiscardGuard(form.formState.isDirty, clearDraft);
-  const hasConflict = updateDocument.error?.code === 'version_conflict';
+  const form = useRecordForm(document, FORM_FIELDS);
+  const saveMutation = useUpdateDocument(document.vaultId);
 
-  function handleSaved() {
-    clearDraft();
-    showToast(t('common.saved'));
-    leaveScreen();
-  }
-
-  function saveDocument(values) {
-    // The user has seen the other person's version, which this save now replaces.
-    const changes = hasConflict ? { ...values, version } : values;
-    updateDocument.mutate({ ...document, ...changes }, { onSuccess: handleSaved });
+  async function fetchLatestRecord() {
+    const { data } = await documentsQuery.refetch();
+    return data?.find(({ id }) => id === document.id);
   }
 
   return (
-    <FormScreen
+    <RecordEditor
       title={t('documents.form.editTitle')}
-      isDraftRestored={isRestored}
-      isSubmitting={updateDocument.isPending}
-      error={updateDocument.error}
-      onSubmit={form.handleSubmit(saveDocument)}
+      form={form}
+      draftKey={`vault/${document.vaultId}/documents/drafts/${document.id}`}
+      saveMutation={saveMutation}
+      fetchLatestRecord={fetchLatestRecord}
+      getFieldLabel={(field) => t(`documents.fields.${field}`)}
     >
-      {hasConflict && (
-        <Notice
-          color="warning"
-          title={t('documents.form.conflictTitle')}
-          message={t('documents.form.conflictMessage', { details: describeDocument(t, document) })}
-        />
-      )}
       <DocumentFields control={form.control} />
-    </FormScreen>
+    </RecordEditor>
   );
 }

@@ -49,7 +49,7 @@ export function FileViewer({ uri, mimeType, name }) {
     );
   }
 
-  const viewerProps = { uri, zoom, onZoomChange: setZoom, onError: handleError };
+  const viewerProps = { uri, name, zoom, onZoomChange: setZoom, onError: handleError };
   return (
     <>
       <View style={styles.pages}>
@@ -64,7 +64,7 @@ export function FileViewer({ uri, mimeType, name }) {
             onPasswordRequired={() => setStatus('locked')}
           />
         ) : (
-          <ImageViewer {...viewerProps} name={name} onLoad={() => handleLoad(null)} />
+          <ImageViewer {...viewerProps} onLoad={() => handleLoad(null)} />
         )}
         {status === 'loading' && <OpeningIndicator />}
       </View>

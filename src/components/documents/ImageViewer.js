@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, ScrollView } from 'react-native-gesture-handler';
-import { clampZoom, getCenteredOffset } from '../../utils/zoom';
+import { clampZoom, getZoomedOffset } from '../../utils/zoom';
 
-/** Props for a ScrollView that keep the middle of its viewport in place when its content scales. */
-function useCenteredScroll(isHorizontal, viewportLength) {
+/** Props for a ScrollView that keep the reading position when its content scales. */
+function useZoomedScroll(isHorizontal, viewportLength) {
   const ref = useRef(null);
   const contentRef = useRef({ offset: 0, length: 0 });
   const axis = isHorizontal ? 'x' : 'y';
@@ -21,7 +21,7 @@ function useCenteredScroll(isHorizontal, viewportLength) {
       const { offset, length: previousLength } = contentRef.current;
       const length = isHorizontal ? width : height;
       const factor = previousLength ? length / previousLength : 1;
-      contentRef.current = { offset: getCenteredOffset(offset, viewportLength, factor), length };
+      contentRef.current = { offset: getZoomedOffset(offset, viewportLength, factor), length };
       ref.current?.scrollTo({ [axis]: contentRef.current.offset, animated: false });
     },
   };
@@ -31,8 +31,8 @@ function useCenteredScroll(isHorizontal, viewportLength) {
 export function ImageViewer({ uri, name, zoom, onZoomChange, onLoad, onError }) {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [imageSize, setImageSize] = useState(null);
-  const verticalScroll = useCenteredScroll(false, viewport.height);
-  const horizontalScroll = useCenteredScroll(true, viewport.width);
+  const verticalScroll = useZoomedScroll(false, viewport.height);
+  const horizontalScroll = useZoomedScroll(true, viewport.width);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => onZoomChange((current) => clampZoom(current * scaleChange)));

@@ -21,11 +21,7 @@ export function ScanFooter({ scan, onFinish }) {
         onPress={scan.capturePage}
       />
       {hasPages && (
-        <Button
-          label={t('documents.scan.finish', { count: pages.length })}
-          isDisabled={isBusy}
-          onPress={onFinish}
-        />
+        <Button label={t('documents.scan.finish')} isDisabled={isBusy} onPress={onFinish} />
       )}
     </>
   );

@@ -2,17 +2,18 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../hooks/use-dialog';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 
-/** One page of `scan`, from `useScanPages`, large enough to judge its sharpness. */
+/** One page of `scan`, from `useScanPages`. */
 export function ScanPageCard({ scan, page, index }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const getText = (key) => t(`documents.scan.${key}`, { pageNumber: index + 1 });
+  const getText = (key) =>
+    t(`documents.scan.${key}`, { pageNumber: index + 1, pageCount: scan.pages.length });
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({
@@ -22,7 +23,7 @@ export function ScanPageCard({ scan, page, index }) {
       confirmLabel: getText('remove'),
       cancelLabel: t('common.deleteDialog.keep'),
     });
-    if (isConfirmed) scan.removePage(page);
+    if (isConfirmed) scan.removePage(index);
   }
 
   const buttonProps = {
@@ -41,6 +42,7 @@ export function ScanPageCard({ scan, page, index }) {
           <IconButton
             icon="arrow-up"
             label={getText('moveUpNamed')}
+            isDisabled={scan.isBusy}
             onPress={() => scan.movePageUp(index)}
           />
         )}
@@ -48,13 +50,15 @@ export function ScanPageCard({ scan, page, index }) {
           icon="trash-outline"
           color="danger"
           label={getText('removeNamed')}
+          isDisabled={scan.isBusy}
           onPress={confirmRemoval}
         />
       </View>
       <Image
         source={{ uri: page.uri }}
         cachePolicy="none"
-        style={[styles.image, { aspectRatio: page.width / page.height }]}
+        contentFit="contain"
+        style={[styles.image, { aspectRatio: Math.max(1, page.width / page.height) }]}
       />
       <View style={styles.buttons}>
         <Button
@@ -62,14 +66,14 @@ export function ScanPageCard({ scan, page, index }) {
           icon="refresh"
           label={getText('rotate')}
           aria-label={getText('rotateNamed')}
-          onPress={() => scan.rotatePage(page)}
+          onPress={() => scan.rotatePage(index)}
         />
         <Button
           {...buttonProps}
           icon="camera-outline"
           label={getText('retake')}
           aria-label={getText('retakeNamed')}
-          onPress={() => scan.capturePage(page)}
+          onPress={() => scan.capturePage(index)}
         />
       </View>
     </Card>
@@ -80,7 +84,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.tiny, gap: spacing.tiny },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.gap },
   title: { flex: 1 },
-  image: { width: '100%', borderRadius: radius.tile },
+  image: { width: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap, marginTop: spacing.small },
   button: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsConnected } from '../../hooks/use-connection';
 import { useConfirm } from '../../hooks/use-dialog';
+import { useIsLargeText } from '../../hooks/use-font-scale';
 import { useRuntime } from '../../hooks/use-runtime';
 import { spacing } from '../../theme';
 import { isConnectionError } from '../../utils/api-error';
@@ -30,6 +31,7 @@ export function UploadRow({ upload }) {
   const { uploadQueue } = useRuntime();
   const confirm = useConfirm();
   const isConnected = useIsConnected();
+  const isLargeText = useIsLargeText();
   const { status, progress, sizeBytes, fields } = upload;
   const name = fields.fileName ?? fields.title;
   const error = { code: upload.errorCode };
@@ -38,6 +40,7 @@ export function UploadRow({ upload }) {
     sent: formatFileSize(progress * sizeBytes),
     total: formatFileSize(sizeBytes),
   });
+  const cancelLabel = t('documents.upload.cancelNamed', { name });
   useAnnouncement(status === 'failed' || !isConnected ? `${name}. ${statusText}` : null);
 
   async function confirmCancellation() {
@@ -60,12 +63,14 @@ export function UploadRow({ upload }) {
         subtitle={statusText}
         subtitleColor={status === 'failed' ? 'danger' : undefined}
         trailing={
-          <IconButton
-            icon="close"
-            color="supporting"
-            label={t('documents.upload.cancelNamed', { name })}
-            onPress={confirmCancellation}
-          />
+          !isLargeText && (
+            <IconButton
+              icon="close"
+              color="supporting"
+              label={cancelLabel}
+              onPress={confirmCancellation}
+            />
+          )
         }
       />
       {status === 'uploading' && (
@@ -92,6 +97,17 @@ export function UploadRow({ upload }) {
               onPress={() => uploadQueue.retry(upload.id)}
             />
           )}
+        </View>
+      )}
+      {isLargeText && (
+        <View style={styles.footer}>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('common.cancel')}
+            aria-label={cancelLabel}
+            onPress={confirmCancellation}
+          />
         </View>
       )}
     </Card>

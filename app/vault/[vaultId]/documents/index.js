@@ -1,20 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../../src/components/common/Badge';
 import { FloatingButton } from '../../../../src/components/common/FloatingButton';
 import { ListScreen } from '../../../../src/components/common/ListScreen';
-import { RowGroup } from '../../../../src/components/common/RowGroup';
-import { SwipeToDelete } from '../../../../src/components/common/SwipeToDelete';
+import { SectionHeading } from '../../../../src/components/common/SectionHeading';
 import { CategorySuggestions } from '../../../../src/components/documents/CategorySuggestions';
-import { DocumentRow } from '../../../../src/components/documents/DocumentRow';
+import { DocumentListItem } from '../../../../src/components/documents/DocumentListItem';
 import { DocumentsEmptyState } from '../../../../src/components/documents/DocumentsEmptyState';
 import { UploadRow } from '../../../../src/components/documents/UploadRow';
 import { UploadSourceSheet } from '../../../../src/components/documents/UploadSourceSheet';
-import { useConfirmedDocumentDeletion } from '../../../../src/hooks/use-document-actions';
+import { SearchButton } from '../../../../src/components/records/SearchButton';
 import { useDocuments } from '../../../../src/hooks/use-documents';
 import { useStoredUploadToast, useUploads } from '../../../../src/hooks/use-uploads';
 import { useVault } from '../../../../src/hooks/use-vaults';
-import { getDocumentName, sortDocuments } from '../../../../src/utils/documents';
+import { sortDocuments } from '../../../../src/utils/documents';
 
 /** With `?category=`, the screen starts by asking for a document of that category. */
 export default function DocumentListScreen() {
@@ -23,7 +23,6 @@ export default function DocumentListScreen() {
   const vault = useVault(vaultId);
   const query = useDocuments(vaultId);
   const uploads = useUploads(vaultId, 'document');
-  const deleteDocument = useConfirmedDocumentDeletion(vaultId);
   const [sourceRequest, setSourceRequest] = useState(category ? { category } : null);
   const documents = useMemo(() => sortDocuments(query.data ?? []), [query.data]);
   useStoredUploadToast(uploads, documents);
@@ -37,20 +36,24 @@ export default function DocumentListScreen() {
 
   function renderItem({ item }) {
     if (item.status !== 'stored') return <UploadRow upload={item} />;
-    const onDelete = vault?.level === 'owner' ? () => deleteDocument(item) : undefined;
-    return (
-      <SwipeToDelete name={getDocumentName(t, item)} onDelete={onDelete}>
-        <RowGroup>
-          <DocumentRow document={item} />
-        </RowGroup>
-      </SwipeToDelete>
-    );
+    return <DocumentListItem document={item} canDelete={vault?.level === 'owner'} />;
   }
 
   return (
     <>
       <ListScreen
         title={t('documents.title')}
+        headerAction={documents.length > 0 && <SearchButton vaultId={vaultId} />}
+        listHeader={
+          vault &&
+          vault.level !== 'owner' &&
+          items.length > 0 && (
+            <SectionHeading
+              title={t('documents.list.sharedBy', { name: vault.ownerLabel })}
+              trailing={!vault.canEdit && <Badge icon="eye" label={t('common.viewOnly')} />}
+            />
+          )
+        }
         query={query}
         items={items}
         renderItem={renderItem}

@@ -1,10 +1,11 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../src/components/common/Button';
+import { EmptyState } from '../../../../src/components/common/EmptyState';
 import { ListScreen } from '../../../../src/components/common/ListScreen';
 import { Notice } from '../../../../src/components/common/Notice';
 import { ScanFooter } from '../../../../src/components/documents/ScanFooter';
-import { ScanIntroduction } from '../../../../src/components/documents/ScanIntroduction';
 import { ScanPageCard } from '../../../../src/components/documents/ScanPageCard';
 import { useConfirm } from '../../../../src/hooks/use-dialog';
 import { useDiscardGuard } from '../../../../src/hooks/use-discard-guard';
@@ -18,9 +19,9 @@ export default function DocumentScanScreen() {
   const { vaultId, category } = useLocalSearchParams();
   const { linking } = useAdapters();
   const confirm = useConfirm();
-  const scan = useScanPages({ onCameraDenied: offerSettings });
+  const scan = useScanPages({ vaultId, onCameraDenied: offerSettings });
   const hasPages = scan.pages.length > 0;
-  const leaveScreen = useDiscardGuard(hasPages);
+  const leaveScreen = useDiscardGuard(hasPages, scan.clearDraft);
   const listRef = useRef(null);
   const shownPageCountRef = useRef(0);
 
@@ -36,7 +37,7 @@ export default function DocumentScanScreen() {
   }
 
   function revealNewPage(_width, contentHeight) {
-    if (scan.pages.length > Math.max(1, shownPageCountRef.current)) {
+    if (shownPageCountRef.current > 0 && scan.pages.length > shownPageCountRef.current) {
       listRef.current?.scrollToOffset({ offset: contentHeight, animated: false });
     }
     shownPageCountRef.current = scan.pages.length;
@@ -55,8 +56,32 @@ export default function DocumentScanScreen() {
       items={scan.pages}
       renderItem={({ item, index }) => <ScanPageCard scan={scan} page={item} index={index} />}
       listProps={{ ref: listRef, onContentSizeChange: revealNewPage }}
-      listHeader={hasPages && <Notice color="info" message={t('documents.scan.hint')} />}
-      emptyState={<ScanIntroduction scan={scan} />}
+      listHeader={
+        hasPages && (
+          <Notice
+            color="info"
+            message={t(scan.isRestored ? 'documents.scan.restored' : 'documents.scan.hint')}
+          />
+        )
+      }
+      emptyState={
+        <EmptyState
+          icon="camera-outline"
+          color="info"
+          title={t('documents.scan.emptyTitle')}
+          message={t('documents.scan.emptyMessage')}
+        />
+      }
+      listFooter={
+        <Button
+          isCompact
+          variant="text"
+          icon="images-outline"
+          label={t('documents.scan.fromPhotos')}
+          isDisabled={scan.isBusy}
+          onPress={scan.pickPage}
+        />
+      }
       footer={<ScanFooter scan={scan} onFinish={() => scan.stagePdf(openForm)} />}
     />
   );
