@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { replacePassword } from '../../src/modules/accounts/credential-changes.js';
+import { hashPassword } from '../../src/modules/accounts/passwords.js';
 import {
   addDevice,
   getLastMail,
@@ -12,6 +14,10 @@ import {
 import { runJobs } from '../support/run-jobs.js';
 import { generateEmail, startTestServer } from '../support/test-server.js';
 import { assertError } from '../support/vault-fixtures.js';
+import { waitUntil } from '../support/wait-until.js';
+
+const BLOCKED_QUERIES = `select from pg_stat_activity
+  where datname = current_database() and wait_event_type = 'Lock'`;
 
 const server = await startTestServer();
 
@@ -50,6 +56,20 @@ test('a reset ends the existing sessions', async () => {
   await verifyCode(server, await startReset(user.email));
 
   assertError(await user.get('/me'), 401, 'session_invalid');
+});
+
+test('a sign-in with the old password fails if it overlaps a change of password', async () => {
+  const user = await signUp(server);
+  const isBlocked = async () => (await server.query(BLOCKED_QUERIES)).rowCount > 0;
+
+  const { pendingSignIn } = await server.database.ownerDb.transaction(async (tx) => {
+    await replacePassword(tx, user, await hashPassword(NEW_PASSWORD));
+    const signIn = logIn(server, user.email);
+    await waitUntil(isBlocked);
+    return { pendingSignIn: signIn };
+  });
+
+  assertError(await pendingSignIn, 401, 'credentials_invalid');
 });
 
 test('a reset cancels a pending change of address', async () => {

@@ -11,7 +11,13 @@ import { countPasswordAttempt, refundPasswordAttempt } from './password-attempts
 import { verifyPassword } from './passwords.js';
 import { createSession, markSessionAuthenticated } from './sessions.js';
 import { requireSecondFactor } from './two-step.js';
-import { createAccount, findAccountByEmail, findAccountById, serializeUser } from './users.js';
+import {
+  createAccount,
+  findAccountByEmail,
+  findAccountById,
+  lockPasswordHash,
+  serializeUser,
+} from './users.js';
 
 const SIGN_IN_PURPOSES = ['signup', 'email_link', 'password_reset'];
 
@@ -56,7 +62,12 @@ export async function signInWithPassword(app, attempt) {
   }
   await requireSecondFactor(app, account, twoStepCode);
 
-  return db.transaction((tx) => startSession(tx, account.id, deviceName));
+  return db.transaction(async (tx) => {
+    // A reset that finished during the check has ended every session; this one must not outlive it.
+    const passwordHash = await lockPasswordHash(tx, account.id);
+    if (passwordHash !== account.passwordHash) throw createCredentialsError();
+    return startSession(tx, account.id, deviceName);
+  });
 }
 
 function completeSignup({ database, keyring }, challenge, deviceName) {

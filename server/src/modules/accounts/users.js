@@ -22,6 +22,16 @@ export function findAccountById(db, userId) {
   return findAccount(db, eq(users.id, userId));
 }
 
+/** Returns the current hash, and blocks a change of password until `tx` ends. */
+export async function lockPasswordHash(tx, userId) {
+  const [credential] = await tx
+    .select({ passwordHash: credentials.passwordHash })
+    .from(credentials)
+    .where(eq(credentials.userId, userId))
+    .for('share');
+  return credential?.passwordHash;
+}
+
 export function serializeUser(account) {
   return {
     id: account.id,
