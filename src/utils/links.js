@@ -1,5 +1,5 @@
 // Digits with their usual separators, and the letters of a number such as 1-800-FLOWERS.
-const PHONE_NUMBER = /\(?\+?\s?\(?\d(?:[\d\s().\-‐-―]|\/(?=\d)|-[A-Z]{3,}(?![a-z]))*/g;
+const PHONE_NUMBER = /\(?\+?\s?\(?\d(?:-[A-Z]{2,}(?![a-z])|[\d\s().\-‐-―]|\/(?=\d))*/g;
 const EXTENSION = /^[\s,;(]*(?:ext(?:ension)?|x|#)[\s.:=]*(\d+)/i;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 const MIN_DIGIT_COUNT = 3;

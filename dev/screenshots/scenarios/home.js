@@ -36,7 +36,7 @@ export const scenarios = {
   },
 
   async 'sample family'({ openApp, capture }) {
-    const { margaret, anna } = await devApi.post('/dev/sample-family');
+    const { margaret, anna } = await devApi.post('/dev/sample-family', {});
     await capture(await openApp({ user: margaret }), 'Home, filled', FULL_HEIGHT);
     const page = await openApp({ user: anna });
     await setOffline(page, true);

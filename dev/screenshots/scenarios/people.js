@@ -18,7 +18,7 @@ export const scenarios = {
   },
 
   async 'sample family'({ openApp, capture }) {
-    const { margaret } = await devApi.post('/dev/sample-family');
+    const { margaret } = await devApi.post('/dev/sample-family', {});
     const page = await openApp({ user: margaret });
     await press(page, /^Profile/);
     await capture(page, 'Profile', FULL_HEIGHT);

@@ -35,7 +35,7 @@ export const scenarios = {
   },
 
   async entries({ openApp, capture }) {
-    const { margaret, david } = await devApi.post('/dev/sample-family');
+    const { margaret, david } = await devApi.post('/dev/sample-family', {});
     const page = await openApp({ user: margaret });
     await press(page, /^Financial/);
     await capture(page, 'Section');
@@ -101,7 +101,7 @@ export const scenarios = {
   },
 
   async search({ openApp, capture }) {
-    const { margaret } = await devApi.post('/dev/sample-family');
+    const { margaret } = await devApi.post('/dev/sample-family', {});
     const page = await openApp({ user: margaret });
     await press(page, 'Search');
     await capture(page, 'Search, start');
