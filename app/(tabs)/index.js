@@ -4,6 +4,7 @@ import { QueryState } from '../../src/components/common/QueryState';
 import { ScrollScreen } from '../../src/components/common/ScrollScreen';
 import { EmergencyNotices } from '../../src/components/emergency/EmergencyNotices';
 import { CompletionCard } from '../../src/components/home/CompletionCard';
+import { DraftReminders } from '../../src/components/home/DraftReminders';
 import { NextSteps } from '../../src/components/home/NextSteps';
 import { SharedVaultShortcuts } from '../../src/components/home/SharedVaultShortcuts';
 import { SearchButton } from '../../src/components/records/SearchButton';
@@ -35,6 +36,7 @@ export default function HomeScreen() {
       <EmergencyNotices />
       <QueryState query={content}>
         {isEmpty && <SharedVaultShortcuts isProminent />}
+        <DraftReminders vaultId={vaultId} content={content} />
         <CompletionCard vaultId={vaultId} completion={completion} />
         <SectionGrid vaultId={vaultId} sections={SECTIONS} />
         {!isEmpty && <SharedVaultShortcuts />}

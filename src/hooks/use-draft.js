@@ -10,7 +10,6 @@ const WRITE_INTERVAL_MS = 500;
  */
 export function useDraft(form, storageKey) {
   const { accountStorage, adapters } = useRuntime();
-  const { captureError } = adapters.crashReporter;
   const [isRestored, setIsRestored] = useState(false);
   const timerRef = useRef(null);
 
@@ -22,10 +21,11 @@ export function useDraft(form, storageKey) {
       timerRef.current = null;
       const values = form.getValues();
       const isUnchanged = JSON.stringify(values) === JSON.stringify(form.formState.defaultValues);
-      const operation = isUnchanged
-        ? accountStorage.remove(storageKey)
-        : accountStorage.write(storageKey, values);
-      operation.catch(captureError);
+      if (isUnchanged) {
+        accountStorage.remove(storageKey);
+      } else {
+        accountStorage.write(storageKey, values);
+      }
     }
 
     function restoreDraft(values) {
@@ -35,7 +35,7 @@ export function useDraft(form, storageKey) {
       }
     }
 
-    accountStorage.read(storageKey).then(restoreDraft).catch(captureError);
+    accountStorage.read(storageKey).then(restoreDraft);
     const unsubscribeForm = form.subscribe({
       formState: { values: true },
       callback: ({ name }) => {
@@ -54,17 +54,16 @@ export function useDraft(form, storageKey) {
 
     return () => {
       canRestore = false;
-      clearTimeout(timerRef.current);
-      timerRef.current = null;
+      if (timerRef.current !== null) writeDraft();
       unsubscribeForm();
       unsubscribeAppState();
     };
-  }, [accountStorage, adapters, captureError, form, storageKey]);
+  }, [accountStorage, adapters, form, storageKey]);
 
   function clearDraft() {
     clearTimeout(timerRef.current);
     timerRef.current = null;
-    return accountStorage.remove(storageKey).catch(captureError);
+    return accountStorage.remove(storageKey);
   }
 
   return { isRestored, clearDraft };

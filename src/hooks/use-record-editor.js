@@ -25,9 +25,10 @@ export function useRecordForm(record, fields) {
 
 /**
  * Saves a form from useRecordForm, keeps its draft and guards against leaving it. When the save is
- * stale, `conflict` compares the form with the record that `fetchLatestRecord` resolves to.
+ * stale, `conflicts` compare the form with the latest record of `query`, which
+ * holds either the profile or the record's list.
  */
-export function useRecordEditor({ form, draftKey, saveMutation, fetchLatestRecord }) {
+export function useRecordEditor({ form, draftKey, saveMutation, query }) {
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const showToast = useToast();
@@ -43,7 +44,8 @@ export function useRecordEditor({ form, draftKey, saveMutation, fetchLatestRecor
   }
 
   async function compareWithLatestRecord({ baseValues, ...typedValues }) {
-    const savedValues = await fetchLatestRecord();
+    const { data } = await query.refetch();
+    const savedValues = Array.isArray(data) ? data.find(({ id }) => id === typedValues.id) : data;
     if (!savedValues || savedValues.version === typedValues.version) return;
     const fields = Object.keys(baseValues);
     const conflicts = getConflicts({ fields, baseValues, typedValues, savedValues });

@@ -7,10 +7,16 @@ export const CONTACT_KINDS_BY_SECTION = {
 
 const KINDS_IMPLIED_BY_RELATION = ['spouse', 'child', 'call_list', 'other'];
 
-/** Takes route parameters: an unknown `kind` gives the first, an unknown `section` undefined. */
-export function createBlankContact({ id, section, kind }) {
+/**
+ * Takes route parameters: an unknown `section` gives undefined, and an unknown `kind` the first,
+ * skipping `spouse` once `contacts` has one.
+ */
+export function createBlankContact({ id, section, kind }, contacts = []) {
   const kinds = CONTACT_KINDS_BY_SECTION[section];
-  return kinds && { id, section, kind: kinds.includes(kind) ? kind : kinds[0] };
+  if (!kinds) return undefined;
+  const hasSpouse = contacts.some((contact) => contact.kind === 'spouse');
+  const defaultKind = kinds.find((candidate) => candidate !== 'spouse' || !hasSpouse);
+  return { id, section, kind: kinds.includes(kind) ? kind : defaultKind };
 }
 
 function compareCallOrder(first, second) {

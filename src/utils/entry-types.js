@@ -13,6 +13,7 @@ export const ENTRY_FIELDS = INHERITED_ACCOUNT_FIELDS;
 
 /**
  * Drives the editor, the detail screen and the suggestions. `other` belongs to every section.
+ * `isNotesFirst` marks a type whose notes are its main content.
  * The words of each type are under `records.entryTypes`.
  */
 export const ENTRY_TYPES = {
@@ -47,6 +48,7 @@ export const ENTRY_TYPES = {
   pet: {
     section: 'family',
     icon: 'paw-outline',
+    isNotesFirst: true,
     fields: ['institution', 'phone', 'beneficiary', 'accountRef', 'location'],
   },
   email_account: { section: 'digital', icon: 'mail-outline', fields: ['institution', 'website'] },
@@ -68,6 +70,7 @@ export const ENTRY_TYPES = {
   funeral_wishes: {
     section: 'if_something_happens',
     icon: 'flower-outline',
+    isNotesFirst: true,
     fields: ['institution', 'phone', 'location'],
   },
   other: { section: null, icon: 'bookmark-outline', fields: ACCOUNT_FIELDS },

@@ -1,6 +1,7 @@
 // Digits with their usual separators, and the letters of a number such as 1-800-FLOWERS.
 const PHONE_NUMBER = /\(?\+?\s?\(?\d(?:-[A-Z]{2,}(?![a-z])|[\d\s().\-‐-―]|\/(?=\d))*/g;
-const EXTENSION = /^[\s,;(]*(?:ext(?:ension)?|x|#)[\s.:=]*(\d+)/i;
+// Written out, or after the pause key of a phone's keypad.
+const EXTENSION = /^(?:[\s,;(]*(?:ext(?:ension)?|x|#)[\s.:=]*|[,;]+(?=\d{1,6}$))(\d+)/i;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 const MIN_DIGIT_COUNT = 3;
 

@@ -1,7 +1,7 @@
 import { countSectionItems } from './completion';
 import { getFilledProfileFields, MEDICAL_FIELDS } from './profile';
-import { getContactFormRoute, getEntryFormRoute } from './record-routes';
-import { SECTION_APPEARANCE } from './sections';
+import { getContactFormRoute, getEntryFormRoute, getProfileFormRoute } from './record-routes';
+import { getSectionRoute, SECTION_APPEARANCE } from './sections';
 import { isShareActive } from './shares';
 
 const MAX_STEP_COUNT = 3;
@@ -15,11 +15,15 @@ export function getNextSteps(vaultId, content, shares) {
   const itemCounts = countSectionItems(content);
   const hasContactIn = (section) => contacts.some((contact) => contact.section === section);
   const hasDocument = (category) => documents.some((document) => document.category === category);
-  const profileRoute = `/vault/${vaultId}/profile/form`;
-  const documentsRoute = `/vault/${vaultId}/documents`;
+  const documentsRoute = getSectionRoute(vaultId, 'documents');
 
   const steps = [
-    { name: 'profile', section: 'profile', isDone: profile?.legalName, route: profileRoute },
+    {
+      name: 'profile',
+      section: 'profile',
+      isDone: profile?.legalName,
+      route: getProfileFormRoute(vaultId),
+    },
     {
       name: 'emergencyContact',
       section: 'profile',
@@ -70,7 +74,7 @@ export function getNextSteps(vaultId, content, shares) {
       section: 'profile',
       icon: 'medkit-outline',
       isDone: getFilledProfileFields(profile, MEDICAL_FIELDS).length,
-      route: profileRoute,
+      route: getProfileFormRoute(vaultId, 'allergies'),
     },
     {
       name: 'funeralWishes',

@@ -1,17 +1,18 @@
-import { getEntryFieldLabel, getEntryFields, getEntryIcon } from './entry-types';
+import { ENTRY_TYPES, getEntryFieldLabel, getEntryFields, getEntryIcon } from './entry-types';
 
-export function describeEntry(t, entry) {
+function describeEntry(t, entry) {
   return {
     name: entry.title,
     typeName: t(`records.entryTypes.${entry.type}.name`),
     icon: getEntryIcon(entry),
     calleeName: entry.institution ?? entry.title,
     fields: getEntryFields(entry),
+    isNotesFirst: ENTRY_TYPES[entry.type].isNotesFirst,
     getFieldLabel: (field) => getEntryFieldLabel(t, entry.type, field),
   };
 }
 
-export function describeContact(t, contact) {
+function describeContact(t, contact) {
   return {
     name: contact.name,
     typeName: t(`records.contactKinds.${contact.kind}`),
@@ -20,4 +21,9 @@ export function describeContact(t, contact) {
     fields: ['relation', 'phone', 'email'],
     getFieldLabel: (field) => t(`records.fields.${field}`),
   };
+}
+
+/** Returns what the detail screen needs. `calleeName` is whom the record's phone reaches. */
+export function describeRecord(t, recordType, record) {
+  return recordType === 'entry' ? describeEntry(t, record) : describeContact(t, record);
 }

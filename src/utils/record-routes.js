@@ -6,6 +6,16 @@ export function getContactFormRoute(vaultId, section, kind) {
   return `/vault/${vaultId}/contacts/form?section=${section}${kind ? `&kind=${kind}` : ''}`;
 }
 
+/** `focusedField` opens the form at that field. */
+export function getProfileFormRoute(vaultId, focusedField) {
+  return `/vault/${vaultId}/profile/form${focusedField ? `?focusedField=${focusedField}` : ''}`;
+}
+
+/** The form that edits a saved entry or contact. */
+export function getRecordFormRoute(vaultId, recordType, recordId) {
+  return `/vault/${vaultId}/${recordType === 'entry' ? 'entries' : 'contacts'}/form?id=${recordId}`;
+}
+
 /** `recordType` is entry, contact, profile, document or message. */
 export function getRecordRoute(vaultId, recordType, recordId) {
   const paths = {

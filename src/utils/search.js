@@ -1,5 +1,5 @@
 import { ENTRY_FIELDS, getEntryIcon } from './entry-types';
-import { formatLongDate } from './format';
+import { formatFieldValue } from './field-values';
 import { normalizeText, sortByText } from './normalize-text';
 import { getFilledProfileFields } from './profile';
 import { SECTION_APPEARANCE } from './sections';
@@ -20,7 +20,7 @@ function describeRecords(t, { profile, entries, contacts, documents, messages })
       recordType: 'profile',
       section: 'profile',
       title: t(`records.fields.${field}`),
-      details: [field === 'dateOfBirth' ? formatLongDate(profile[field]) : profile[field]],
+      details: [formatFieldValue(t, field, profile[field])],
       keywords: [t(`records.profile.keywords.${field}`)],
     })),
     ...entries.map((entry) => ({

@@ -108,15 +108,13 @@ describe('a draft', () => {
     return app;
   }
 
-  test('is restored after the app is terminated', async () => {
+  test('is offered on Home and restored after the app is terminated', async () => {
     const owner = await createUser();
     const { adapters, terminate } = await typeDraft(owner);
     await terminate();
 
-    await renderApp({
-      adapters,
-      location: `/vault/${owner.vaultId}/entries/form?section=financial`,
-    });
+    await renderApp({ adapters });
+    await press(/Finish what you were typing/);
 
     await screen.findByText(/We kept what you were typing/);
     expect(screen.getByLabelText('Notes').props.value).toBe(notes);
@@ -127,7 +125,7 @@ describe('a draft', () => {
     await terminate();
 
     const storedText = JSON.stringify([...adapters.keyValueStorage.items]);
-    expect(storedText).toContain('drafts/entry-financial');
+    expect(storedText).toContain('drafts/entry/financial');
     expect(storedText).not.toContain('gardener');
   });
 

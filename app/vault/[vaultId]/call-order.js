@@ -6,7 +6,7 @@ import { AppText } from '../../../src/components/common/AppText';
 import { Button } from '../../../src/components/common/Button';
 import { ListScreen } from '../../../src/components/common/ListScreen';
 import { CallOrderRow } from '../../../src/components/records/CallOrderRow';
-import { UnavailableScreen } from '../../../src/components/records/UnavailableScreen';
+import { ReadOnlyScreen } from '../../../src/components/records/ReadOnlyScreen';
 import { useContacts, useSaveCallOrder } from '../../../src/hooks/use-contacts';
 import { useErrorDialog } from '../../../src/hooks/use-dialog';
 import { useDiscardGuard } from '../../../src/hooks/use-discard-guard';
@@ -25,7 +25,7 @@ export default function CallOrderScreen() {
   const [movedIds, setMovedIds] = useState(null);
   const leaveScreen = useDiscardGuard(movedIds !== null);
 
-  if (!vault?.canEdit || !contacts.data) return <UnavailableScreen query={contacts} isReadOnly />;
+  if (!vault?.canEdit || !contacts.data) return <ReadOnlyScreen query={contacts} />;
   const callList = getCallList(movedIds ? applyCallOrder(contacts.data, movedIds) : contacts.data);
   const contactIds = callList.map(({ id }) => id);
 

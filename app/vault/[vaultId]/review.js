@@ -5,7 +5,7 @@ import { EmptyState } from '../../../src/components/common/EmptyState';
 import { ListScreen } from '../../../src/components/common/ListScreen';
 import { RowGroup } from '../../../src/components/common/RowGroup';
 import { ReviewRow } from '../../../src/components/records/ReviewRow';
-import { UnavailableScreen } from '../../../src/components/records/UnavailableScreen';
+import { ReadOnlyScreen } from '../../../src/components/records/ReadOnlyScreen';
 import { useGoBack } from '../../../src/hooks/use-go-back';
 import { useVaultContent } from '../../../src/hooks/use-vault-content';
 import { useVault } from '../../../src/hooks/use-vaults';
@@ -19,7 +19,7 @@ export default function ReviewScreen() {
   const content = useVaultContent(vaultId);
   const items = getReviewItems(content);
 
-  if (vault?.level !== 'owner') return <UnavailableScreen query={content} isReadOnly />;
+  if (vault?.level !== 'owner') return <ReadOnlyScreen query={content} />;
   return (
     <ListScreen
       title={t('records.review.title')}

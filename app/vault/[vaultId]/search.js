@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../src/components/common/EmptyState';
@@ -17,7 +17,7 @@ export default function SearchScreen() {
   const { t } = useTranslation();
   const { vaultId } = useLocalSearchParams();
   const [text, setText] = useState('');
-  const search = useVaultSearch(vaultId, text);
+  const search = useVaultSearch(vaultId, useDeferredValue(text));
   const { terms, results } = search;
   const stateName = terms.length > 0 ? 'empty' : 'prompt';
   const countText = t('records.search.resultCount', {

@@ -30,7 +30,9 @@ export const scenarios = {
     await press(page, 'Save');
     await capture(page, 'Entry form, offline');
     await setOffline(page, false);
-    await goToPath(page, page.url());
+    await goToPath(page, '/');
+    await capture(page, 'Home, unsaved draft');
+    await press(page, 'Finish what you were typing');
     await capture(page, 'Entry form, draft restored');
   },
 

@@ -5,9 +5,9 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/use-theme';
 import { spacing } from '../../theme';
-import { getErrorMessage } from '../../utils/error-message';
 import { Button } from './Button';
 import { Notice } from './Notice';
+import { SaveError } from './SaveError';
 import { Screen } from './Screen';
 import { screenContentStyles } from './screen-content-styles';
 
@@ -52,7 +52,7 @@ export function FormScreen({
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor: colors.page }]}
           >
-            {error && <Notice color="danger" message={getErrorMessage(t, error)} />}
+            {error && <SaveError error={error} />}
             <Button
               label={submitLabel ?? t('common.save')}
               icon={submitIcon}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { useFontScale } from '../../hooks/use-font-scale';
 import { useTheme } from '../../hooks/use-theme';
 import { MAX_FONT_SCALE, sizes, spacing, typography } from '../../theme';
 import { InputFrame } from './InputFrame';
@@ -19,7 +20,8 @@ export function Input({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = typography[variant];
-  const minHeight = minLineCount * lineHeight + 2 * spacing.gutter;
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
+  const minHeight = minLineCount * lineHeight * fontScale + 2 * spacing.gutter;
 
   function handleBlur(event) {
     setIsFocused(false);

@@ -1,8 +1,9 @@
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLocked } from '../../hooks/use-app-lock';
+import { useIsAppActive } from '../../hooks/use-is-app-active';
 import { useTheme } from '../../hooks/use-theme';
 import { spacing } from '../../theme';
 
@@ -10,9 +11,11 @@ import { spacing } from '../../theme';
 export function ModalOverlay({ justifyContent, label, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  // A Modal is a window of its own, so the lock screen cannot cover it.
+  // iOS cannot present a modal while another fades out, as when an error follows a confirmation.
+  const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
+  // A Modal is its own window: neither the lock screen nor the app switcher's blur covers it.
   const isLocked = useIsLocked();
+  const isAppActive = useIsAppActive();
   return (
     <Modal
       visible={!isLocked}
@@ -20,14 +23,18 @@ export function ModalOverlay({ justifyContent, label, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType={isAnimated ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
-        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+        style={[
+          styles.backdrop,
+          !isAppActive && styles.concealed,
+          { backgroundColor: colors.backdrop },
+        ]}
       >
         <ScrollView
           bounces={false}
@@ -56,5 +63,6 @@ export function ModalOverlay({ justifyContent, label, onClose, children }) {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
+  concealed: { opacity: 0 },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
 });

@@ -8,7 +8,7 @@ import { ListRow } from './ListRow';
 import { ModalOverlay } from './ModalOverlay';
 
 // iOS dismisses a system picker together with the modal that it was presented from.
-const DISMISSAL_DURATION_MS = 400;
+const DISMISSAL_DURATION_MS = 300;
 
 /**
  * Mount it while it is open. `options` are `{ value, label, description, icon, color }`. It calls

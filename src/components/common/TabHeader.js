@@ -18,7 +18,7 @@ export function TabHeader({ title, action }) {
         {title}
       </AppText>
       {action}
-      <Touchable aria-label={t('common.settings')} onPress={() => router.push('/settings')}>
+      <Touchable aria-label={t('common.settings')} onPress={() => router.navigate('/settings')}>
         <Avatar name={user?.displayLabel} color="accent" />
       </Touchable>
     </View>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-font-scale';
 import { useAdapters } from '../../hooks/use-runtime';
 import { useTheme } from '../../hooks/use-theme';
 import { sizes, spacing } from '../../theme';
@@ -13,6 +14,7 @@ import { Touchable } from './Touchable';
 export function Toggle({ label, description, value, onChange, isCompact = false, ...props }) {
   const { colors } = useTheme();
   const { haptics } = useAdapters();
+  const isStacked = useIsLargeText() && !isCompact;
 
   function handlePress() {
     haptics.notifySelection();
@@ -26,10 +28,10 @@ export function Toggle({ label, description, value, onChange, isCompact = false,
       aria-checked={value}
       accessibilityHint={description}
       onPress={handlePress}
-      style={[styles.toggle, !isCompact && styles.row]}
+      style={[styles.toggle, !isCompact && styles.row, isStacked && styles.stacked]}
       {...props}
     >
-      <View style={isCompact ? styles.compactText : styles.text}>
+      <View style={isCompact || isStacked ? styles.naturalText : styles.text}>
         <AppText variant={isCompact ? 'label' : 'bodyStrong'}>{label}</AppText>
         {Boolean(description) && <AppText variant="supporting">{description}</AppText>}
       </View>
@@ -52,7 +54,8 @@ const styles = StyleSheet.create({
   toggle: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   row: { minHeight: 68, paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap },
   text: { flex: 1 },
-  compactText: { flexShrink: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  naturalText: { flexShrink: 1 },
   track: { width: 52, height: 32, padding: 2, borderRadius: 16 },
   checkedTrack: { alignItems: 'flex-end' },
   thumb: {

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { getProfileFormRoute } from '../../utils/record-routes';
 import { SECTIONS } from '../../utils/sections';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -31,7 +32,7 @@ export function CompletionCard({ vaultId, completion: { startedCount, percent } 
         <Button
           variant="onSummary"
           label={t('home.startProfile')}
-          onPress={() => router.push(`/vault/${vaultId}/profile/form`)}
+          onPress={() => router.navigate(getProfileFormRoute(vaultId))}
         />
       )}
     </SummaryCard>

@@ -36,7 +36,7 @@ export function NextSteps({ vaultId, content, shares }) {
             color={color}
             title={t(`home.steps.${name}.title`)}
             subtitle={t(`home.steps.${name}.subtitle`)}
-            onPress={() => router.push(route)}
+            onPress={() => router.navigate(route)}
           />
         ))}
         {pendingShares.map((share) => (
@@ -52,7 +52,7 @@ export function NextSteps({ vaultId, content, shares }) {
             icon="checkmark-done-outline"
             title={t('home.reviewAll', { count: reviewItems.length })}
             subtitle={t('home.reviewAllSubtitle')}
-            onPress={() => router.push(`/vault/${vaultId}/review`)}
+            onPress={() => router.navigate(`/vault/${vaultId}/review`)}
           />
         )}
       </RowGroup>

@@ -15,7 +15,7 @@ export function PendingShareRow({ share }) {
       color={status === 'pending' ? 'info' : 'warning'}
       title={t(`home.invitations.${status}.title`, { name: share.label })}
       subtitle={t(`home.invitations.${status}.subtitle`, { count: remainingDays })}
-      onPress={() => router.push(`/share/${share.id}`)}
+      onPress={() => router.navigate(`/share/${share.id}`)}
     />
   );
 }

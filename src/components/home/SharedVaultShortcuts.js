@@ -25,7 +25,7 @@ export function SharedVaultShortcuts({ isProminent = false }) {
       ownerLabel,
       title: t('home.shared.title', { name: ownerLabel }),
       hasSummary: sections.length > 0,
-      open: () => router.push(`/vault/${id}${sections.length > 0 ? '/emergency-summary' : ''}`),
+      open: () => router.navigate(`/vault/${id}${sections.length > 0 ? '/emergency-summary' : ''}`),
     }));
 
   if (links.length + pendingInvitations.length === 0) return null;
@@ -50,7 +50,7 @@ export function SharedVaultShortcuts({ isProminent = false }) {
             icon="mail-unread-outline"
             title={t('home.shared.invitationTitle', { name: ownerLabel })}
             subtitle={t('home.shared.invitationSubtitle')}
-            onPress={() => router.push(`/invitation?shareId=${shareId}`)}
+            onPress={() => router.navigate(`/invitation?shareId=${shareId}`)}
           />
         ))}
         {rowLinks.map(({ id, ownerLabel, title, hasSummary, open }) => (

@@ -15,7 +15,7 @@ export function AddRecordButton({ vaultId, section }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!CONTACT_KINDS_BY_SECTION[section]) {
-    const openForm = () => router.push(getEntryFormRoute(vaultId, section));
+    const openForm = () => router.navigate(getEntryFormRoute(vaultId, section));
     return <FloatingButton label={t('common.add')} onPress={openForm} />;
   }
 
@@ -42,7 +42,7 @@ export function AddRecordButton({ vaultId, section }) {
         <OptionSheet
           title={t('records.list.addTitle')}
           options={options}
-          onSelect={(route) => router.push(route)}
+          onSelect={(route) => router.navigate(route)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -7,7 +7,12 @@ export function AddRow({ title, subtitle, route }) {
   const router = useRouter();
   return (
     <RowGroup>
-      <ListRow icon="add" title={title} subtitle={subtitle} onPress={() => router.push(route)} />
+      <ListRow
+        icon="add"
+        title={title}
+        subtitle={subtitle}
+        onPress={() => router.navigate(route)}
+      />
     </RowGroup>
   );
 }

@@ -1,22 +1,12 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLongDate } from '../../utils/format';
+import { formatFieldValue } from '../../utils/field-values';
 import { Button } from '../common/Button';
 import { CheckRow } from '../common/CheckRow';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { ScrollScreen } from '../common/ScrollScreen';
 import { SectionHeading } from '../common/SectionHeading';
-
-function formatValue(t, field, value) {
-  if (!value) return t('records.conflict.empty');
-  const formatters = {
-    type: () => t(`records.entryTypes.${value}.name`),
-    kind: () => t(`records.contactKinds.${value}`),
-    dateOfBirth: () => formatLongDate(value),
-  };
-  return formatters[field]?.() ?? value;
-}
 
 /** Lets the user choose, field by field, between the typed text and the newer saved record. */
 export function ConflictResolver({ initialConflicts, getFieldLabel, onSubmit, onBack }) {
@@ -52,7 +42,11 @@ export function ConflictResolver({ initialConflicts, getFieldLabel, onSubmit, on
                 role="radio"
                 label={t(`records.conflict.${source}`)}
                 aria-label={`${getFieldLabel(field)}: ${t(`records.conflict.${source}`)}`}
-                description={formatValue(t, field, conflict[source])}
+                description={
+                  conflict[source]
+                    ? formatFieldValue(t, field, conflict[source])
+                    : t('records.conflict.empty')
+                }
                 isChecked={conflict.source === source}
                 onChange={() => selectSource(field, source)}
               />

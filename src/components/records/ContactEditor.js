@@ -3,6 +3,7 @@ import { useSaveContact } from '../../hooks/use-contacts';
 import { useRecordForm } from '../../hooks/use-record-editor';
 import { CONTACT_KINDS_BY_SECTION } from '../../utils/contacts';
 import { isEmail } from '../../utils/credentials';
+import { getDraftKey } from '../../utils/record-drafts';
 import { ChipField } from '../common/ChipField';
 import { TextField } from '../common/TextField';
 import { CopyContactChips } from './CopyContactChips';
@@ -31,18 +32,13 @@ export function ContactEditor({ vaultId, contact, contactsQuery }) {
     };
   }
 
-  async function fetchLatestRecord() {
-    const { data } = await contactsQuery.refetch();
-    return data?.find(({ id }) => id === form.getValues('id'));
-  }
-
   return (
     <RecordEditor
       title={t(isNew ? 'records.form.newContact' : 'records.form.editContact')}
       form={form}
-      draftKey={`vault/${vaultId}/drafts/contact-${isNew ? section : contact.id}`}
+      draftKey={getDraftKey(vaultId, 'contact', contact)}
       saveMutation={saveMutation}
-      fetchLatestRecord={fetchLatestRecord}
+      query={contactsQuery}
       getFieldLabel={getFieldLabel}
     >
       {isNew && saveMutation.isIdle && (

@@ -12,7 +12,7 @@ import { DamagedRow } from './DamagedRow';
 export function ContactRow({ contact, position }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const openContact = () => router.push(getRecordRoute(contact.vaultId, 'contact', contact.id));
+  const openContact = () => router.navigate(getRecordRoute(contact.vaultId, 'contact', contact.id));
 
   if (contact.isDamaged) return <DamagedRow onPress={openContact} />;
   return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useVault, useVaults } from '../../hooks/use-vaults';
-import { UnavailableScreen } from './UnavailableScreen';
+import { FallbackScreen } from '../common/FallbackScreen';
+import { ReadOnlyScreen } from './ReadOnlyScreen';
 
 /**
  * Renders `renderEditor(record)` once `query` has data and the user may edit `record`. From then on
@@ -15,9 +16,6 @@ export function EditorGate({ vaultId, query, record, section = record?.section, 
   if (!editedRecord && isReadable && vault.canEdit) {
     setEditedRecord(record);
   }
-  return editedRecord ? (
-    renderEditor(editedRecord)
-  ) : (
-    <UnavailableScreen query={vault ? query : vaults} isReadOnly={isReadable} />
-  );
+  if (editedRecord) return renderEditor(editedRecord);
+  return isReadable ? <ReadOnlyScreen /> : <FallbackScreen query={vault ? query : vaults} />;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveEntry } from '../../hooks/use-entries';
 import { useRecordForm } from '../../hooks/use-record-editor';
 import { ENTRY_FIELDS, getEntryFieldLabel } from '../../utils/entry-types';
+import { getDraftKey } from '../../utils/record-drafts';
 import { EntryFields } from './EntryFields';
 import { LimitNotice } from './LimitNotice';
 import { RecordEditor } from './RecordEditor';
@@ -10,22 +11,18 @@ const FORM_FIELDS = ['type', 'title', ...ENTRY_FIELDS, 'notes'];
 
 export function EntryEditor({ vaultId, entry, entriesQuery }) {
   const { t } = useTranslation();
-  const form = useRecordForm(entry, FORM_FIELDS);
+  const defaultTitle = t(`records.form.defaultTitles.${entry.type}`, { defaultValue: '' });
+  const form = useRecordForm({ title: defaultTitle, ...entry }, FORM_FIELDS);
   const saveMutation = useSaveEntry(vaultId);
   const isNew = entry.version === undefined;
-
-  async function fetchLatestRecord() {
-    const { data } = await entriesQuery.refetch();
-    return data?.find(({ id }) => id === form.getValues('id'));
-  }
 
   return (
     <RecordEditor
       title={t(isNew ? 'records.form.newEntry' : 'records.form.editEntry')}
       form={form}
-      draftKey={`vault/${vaultId}/drafts/entry-${isNew ? entry.section : entry.id}`}
+      draftKey={getDraftKey(vaultId, 'entry', entry)}
       saveMutation={saveMutation}
-      fetchLatestRecord={fetchLatestRecord}
+      query={entriesQuery}
       getFieldLabel={(field) => getEntryFieldLabel(t, form.getValues('type'), field)}
     >
       {isNew && saveMutation.isIdle && (

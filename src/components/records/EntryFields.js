@@ -16,6 +16,10 @@ const COLLAPSED_TYPE_COUNT = 4;
 export function EntryFields({ form: { control, getValues }, section }) {
   const { t } = useTranslation();
   const type = useWatch({ control, name: 'type' });
+  const fields = getEntryFields({ ...getValues(), type });
+  const orderedFields = ENTRY_TYPES[type].isNotesFirst
+    ? ['notes', ...fields]
+    : [...fields, 'notes'];
   const typeOptions = getEntryTypes(section).map((value) => ({
     value,
     label: t(`records.entryTypes.${value}.option`),
@@ -51,17 +55,14 @@ export function EntryFields({ form: { control, getValues }, section }) {
         requiredMessage={t(`records.form.${type === 'pet' ? 'petNameRequired' : 'titleRequired'}`)}
         hint={t('records.form.optionalFields')}
       />
-      {getEntryFields({ ...getValues(), type }).map((field) => (
+      {orderedFields.map((field) => (
         <TextField
           key={field}
           {...getFieldProps(field)}
           hint={field === 'accountRef' ? t('records.form.accountRefHint') : undefined}
+          placeholder={field === 'notes' ? t(`records.entryTypes.${type}.notesPrompt`) : undefined}
         />
       ))}
-      <TextField
-        {...getFieldProps('notes')}
-        placeholder={t(`records.entryTypes.${type}.notesPrompt`)}
-      />
     </>
   );
 }

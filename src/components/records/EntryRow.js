@@ -12,7 +12,7 @@ import { DamagedRow } from './DamagedRow';
 export function EntryRow({ entry }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const openEntry = () => router.push(getRecordRoute(entry.vaultId, 'entry', entry.id));
+  const openEntry = () => router.navigate(getRecordRoute(entry.vaultId, 'entry', entry.id));
 
   if (entry.isDamaged) return <DamagedRow onPress={openEntry} />;
   // A pet's institution is its vet, which would read as a description of the pet.

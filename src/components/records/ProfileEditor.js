@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useSaveProfile } from '../../hooks/use-profile';
 import { useRecordForm } from '../../hooks/use-record-editor';
 import { MEDICAL_FIELDS, PROFILE_FIELDS } from '../../utils/profile';
+import { getDraftKey } from '../../utils/record-drafts';
 import { TEXT_LIMITS } from '../../utils/text-limits';
 import { DateField } from '../common/DateField';
 import { TextField } from '../common/TextField';
 import { RecordEditor } from './RecordEditor';
 
-export function ProfileEditor({ vaultId, profile, profileQuery }) {
+export function ProfileEditor({ vaultId, profile, profileQuery, focusedField }) {
   const { t } = useTranslation();
   const form = useRecordForm(profile, PROFILE_FIELDS);
   const saveMutation = useSaveProfile(vaultId);
@@ -18,9 +19,9 @@ export function ProfileEditor({ vaultId, profile, profileQuery }) {
     <RecordEditor
       title={t('records.profile.editTitle')}
       form={form}
-      draftKey={`vault/${vaultId}/profile/draft`}
+      draftKey={getDraftKey(vaultId, 'profile')}
       saveMutation={saveMutation}
-      fetchLatestRecord={async () => (await profileQuery.refetch()).data}
+      query={profileQuery}
       getFieldLabel={getFieldLabel}
     >
       <TextField
@@ -42,6 +43,7 @@ export function ProfileEditor({ vaultId, profile, profileQuery }) {
       {['idLocations', ...MEDICAL_FIELDS].map((field) => (
         <TextField
           key={field}
+          autoFocus={field === focusedField}
           multiline
           minLineCount={2}
           control={form.control}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatLongDate } from '../../utils/format';
+import { formatFieldValue } from '../../utils/field-values';
 import { getFilledProfileFields, IDENTITY_FIELDS, MEDICAL_FIELDS } from '../../utils/profile';
+import { getProfileFormRoute } from '../../utils/record-routes';
 import { DetailField } from '../common/DetailField';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeading } from '../common/SectionHeading';
@@ -22,7 +23,7 @@ export function ProfileFacts({ profile, group, canEdit }) {
           <DetailField
             key={field}
             label={t(`records.fields.${field}`)}
-            value={field === 'dateOfBirth' ? formatLongDate(profile[field]) : profile[field].trim()}
+            value={formatFieldValue(t, field, profile[field])}
           />
         ))}
       </RowGroup>
@@ -30,7 +31,7 @@ export function ProfileFacts({ profile, group, canEdit }) {
         <AddRow
           title={t(`records.profile.${group}.add`)}
           subtitle={t(`records.profile.${group}.addHint`)}
-          route={`/vault/${profile.vaultId}/profile/form`}
+          route={getProfileFormRoute(profile.vaultId, group === 'medical' && 'allergies')}
         />
       )}
     </>

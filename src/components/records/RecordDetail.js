@@ -3,89 +3,61 @@ import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../hooks/use-go-back';
 import { useRecordDeletion } from '../../hooks/use-record-deletion';
 import { useVault } from '../../hooks/use-vaults';
-import { formatShortDate, joinDetails } from '../../utils/format';
-import { SECTION_APPEARANCE } from '../../utils/sections';
+import { describeRecord } from '../../utils/record-descriptions';
+import { getRecordFormRoute } from '../../utils/record-routes';
 import { DetailActions } from '../common/DetailActions';
-import { DetailField } from '../common/DetailField';
-import { DetailHeading } from '../common/DetailHeading';
 import { EmptyState } from '../common/EmptyState';
-import { RowGroup } from '../common/RowGroup';
+import { FallbackScreen } from '../common/FallbackScreen';
+import { Screen } from '../common/Screen';
 import { ScrollScreen } from '../common/ScrollScreen';
-import { AudienceNotice } from './AudienceNotice';
-import { RecordField } from './RecordField';
-import { ReviewNotice } from './ReviewNotice';
+import { RecordContent } from './RecordContent';
 
-/**
- * The detail screen of an entry or a contact. `description` is
- * `{ name, typeName, icon, calleeName, fields, getFieldLabel }`, or null for a damaged record.
- */
-export function RecordDetail({ recordType, record, description, formRoute, deleteMutation }) {
+/** The detail screen of the entry or contact `recordId` in the list of `query`. */
+export function RecordDetail({ vaultId, recordType, recordId, query, deleteMutation }) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  const vault = useVault(record.vaultId);
+  const vault = useVault(vaultId);
   const deleteRecord = useRecordDeletion(deleteMutation);
-  const isOwner = vault?.level === 'owner';
+  const record = query.data?.find(({ id }) => id === recordId);
+
+  if (!record) {
+    // A deleted record leaves the list before its screen has closed.
+    const isClosing = deleteMutation.isPending || deleteMutation.isSuccess;
+    return isClosing ? <Screen /> : <FallbackScreen query={query} />;
+  }
+  const description = record.isDamaged ? null : describeRecord(t, recordType, record);
   const name = description?.name ?? t('records.damaged.title');
-  const onEdit = description && vault?.canEdit && (() => router.push(formRoute));
+  const isOwner = vault?.level === 'owner';
+  const canEdit = Boolean(description && vault?.canEdit);
+  const openForm = () => router.navigate(getRecordFormRoute(vaultId, recordType, recordId));
 
   async function handleDelete() {
-    if (await deleteRecord(record.id, name)) {
-      goBack();
-    }
+    if (await deleteRecord(recordId, name)) goBack();
   }
 
-  const screenProps = {
-    title: t(`sections.${record.section}.title`),
-    footer: (onEdit || isOwner) && (
-      <DetailActions onEdit={onEdit} onDelete={isOwner && handleDelete} />
-    ),
-  };
-
-  if (!description) {
-    const messageKey = isOwner ? 'records.damaged.ownerMessage' : 'records.damaged.granteeMessage';
-    return (
-      <ScrollScreen {...screenProps}>
+  return (
+    <ScrollScreen
+      isRefreshable
+      title={t(`sections.${record.section}.title`)}
+      footer={
+        (canEdit || isOwner) && (
+          <DetailActions onEdit={canEdit && openForm} onDelete={isOwner && handleDelete} />
+        )
+      }
+    >
+      {description ? (
+        <RecordContent recordType={recordType} record={record} description={description} />
+      ) : (
         <EmptyState
           icon="warning-outline"
           color="warning"
           title={name}
-          message={t(messageKey, { name: vault?.ownerLabel })}
+          message={t(`records.damaged.${isOwner ? 'ownerMessage' : 'granteeMessage'}`, {
+            name: vault?.ownerLabel,
+          })}
         />
-      </ScrollScreen>
-    );
-  }
-
-  const { icon, typeName, calleeName, fields, getFieldLabel } = description;
-  const updatedText = t('records.updated', { date: formatShortDate(record.updatedAt) });
-  return (
-    <ScrollScreen isRefreshable {...screenProps}>
-      <DetailHeading
-        icon={icon}
-        color={SECTION_APPEARANCE[record.section].color}
-        title={name}
-        subtitle={joinDetails([typeName, updatedText])}
-      />
-      <RowGroup>
-        {fields
-          .filter((field) => record[field])
-          .map((field) => (
-            <RecordField
-              key={field}
-              field={field}
-              label={getFieldLabel(field)}
-              value={record[field]}
-              name={calleeName}
-            />
-          ))}
-      </RowGroup>
-      <RowGroup>
-        {record.notes.trim() && (
-          <DetailField label={getFieldLabel('notes')} value={record.notes.trim()} />
-        )}
-      </RowGroup>
-      <ReviewNotice recordType={recordType} record={record} name={name} />
-      <AudienceNotice vaultId={record.vaultId} section={record.section} />
+      )}
     </ScrollScreen>
   );
 }

@@ -15,7 +15,7 @@ export function ReviewRow({ vaultId, item: { recordType, record } }) {
       title={name}
       subtitle={t('records.review.lastChecked', { date: formatDate(record.updatedAt) })}
       trailing={<ReviewButton recordType={recordType} record={record} name={name} />}
-      onPress={() => router.push(getRecordRoute(vaultId, recordType, record.id))}
+      onPress={() => router.navigate(getRecordRoute(vaultId, recordType, record.id))}
     />
   );
 }

@@ -9,7 +9,7 @@ export function SearchButton({ vaultId, ...buttonProps }) {
     <IconButton
       icon="search"
       label={t('records.search.title')}
-      onPress={() => router.push(`/vault/${vaultId}/search`)}
+      onPress={() => router.navigate(`/vault/${vaultId}/search`)}
       {...buttonProps}
     />
   );

@@ -18,7 +18,7 @@ export function SearchResultRow({ vaultId, item, terms }) {
         color={item.color}
         title={item.title}
         subtitle={joinDetails([item.section && t(`sections.${item.section}.title`), item.typeName])}
-        onPress={() => router.push(getRecordRoute(vaultId, item.recordType, item.id))}
+        onPress={() => router.navigate(getRecordRoute(vaultId, item.recordType, item.id))}
       >
         {excerpt !== '' && (
           <AppText variant="supporting" color="text">

@@ -21,7 +21,7 @@ export function SectionCard({ vaultId, section, itemCount, isOwner, style }) {
     <Card
       isPadded={false}
       aria-label={`${title}, ${countText}`}
-      onPress={() => router.push(getSectionRoute(vaultId, section))}
+      onPress={() => router.navigate(getSectionRoute(vaultId, section))}
       style={[styles.card, style]}
     >
       <IconTile {...SECTION_APPEARANCE[section]} size={40} />

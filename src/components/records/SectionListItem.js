@@ -25,7 +25,7 @@ export function SectionListItem({ vault, section, item }) {
         variant="text"
         icon="swap-vertical"
         label={t('records.list.changeOrder')}
-        onPress={() => router.push(`/vault/${vault.id}/call-order`)}
+        onPress={() => router.navigate(`/vault/${vault.id}/call-order`)}
       />
     );
     return (

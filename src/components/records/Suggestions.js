@@ -36,7 +36,7 @@ export function Suggestions({ vaultId, section, content, isSectionEmpty }) {
             iconColor="accent"
             label={name}
             aria-label={t('records.list.addSuggestion', { name })}
-            onPress={() => router.push(route)}
+            onPress={() => router.navigate(route)}
           />
         ))}
       </ChipGroup>

@@ -1,6 +1,12 @@
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { TEXT_LIMITS } from '../../utils/text-limits';
 
 const VERBATIM = { autoCorrect: false, spellCheck: false };
+const NEXT_FIELD_PROPS = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
 
 /** Keyboard and limit of each text field. Autofill is off: it would offer the user's own data. */
 const INPUT_PROPS = {
@@ -16,5 +22,6 @@ const INPUT_PROPS = {
 };
 
 export function getInputProps(field) {
-  return { maxLength: TEXT_LIMITS.short, autoComplete: 'off', ...INPUT_PROPS[field] };
+  const inputProps = { maxLength: TEXT_LIMITS.short, autoComplete: 'off', ...INPUT_PROPS[field] };
+  return inputProps.multiline ? inputProps : { ...inputProps, ...NEXT_FIELD_PROPS };
 }

@@ -13,7 +13,7 @@ export default function ContactFormScreen() {
   const [newId] = useState(() => crypto.createId());
   const contact = id
     ? contacts.data?.find((candidate) => candidate.id === id && !candidate.isDamaged)
-    : createBlankContact({ id: newId, section, kind });
+    : createBlankContact({ id: newId, section, kind }, contacts.data);
 
   return (
     <EditorGate

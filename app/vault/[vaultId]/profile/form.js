@@ -4,7 +4,7 @@ import { ProfileEditor } from '../../../../src/components/records/ProfileEditor'
 import { useProfile } from '../../../../src/hooks/use-profile';
 
 export default function ProfileFormScreen() {
-  const { vaultId } = useLocalSearchParams();
+  const { vaultId, focusedField } = useLocalSearchParams();
   const profile = useProfile(vaultId);
   return (
     <EditorGate
@@ -13,7 +13,12 @@ export default function ProfileFormScreen() {
       record={profile.data}
       section="profile"
       renderEditor={(record) => (
-        <ProfileEditor vaultId={vaultId} profile={record} profileQuery={profile} />
+        <ProfileEditor
+          vaultId={vaultId}
+          profile={record}
+          profileQuery={profile}
+          focusedField={focusedField}
+        />
       )}
     />
   );

@@ -1,20 +1,21 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../src/components/common/Button';
+import { FallbackScreen } from '../../../../src/components/common/FallbackScreen';
 import { ListScreen } from '../../../../src/components/common/ListScreen';
 import { Notice } from '../../../../src/components/common/Notice';
 import { SectionHeading } from '../../../../src/components/common/SectionHeading';
 import { AddRow } from '../../../../src/components/records/AddRow';
 import { AudienceNotice } from '../../../../src/components/records/AudienceNotice';
 import { ProfileFacts } from '../../../../src/components/records/ProfileFacts';
+import { ReadOnlyBadge } from '../../../../src/components/records/ReadOnlyBadge';
 import { ReviewNotice } from '../../../../src/components/records/ReviewNotice';
 import { SectionEmptyState } from '../../../../src/components/records/SectionEmptyState';
 import { SectionListItem } from '../../../../src/components/records/SectionListItem';
-import { UnavailableScreen } from '../../../../src/components/records/UnavailableScreen';
 import { useVaultContent } from '../../../../src/hooks/use-vault-content';
 import { useVault } from '../../../../src/hooks/use-vaults';
 import { getFilledProfileFields } from '../../../../src/utils/profile';
-import { getContactFormRoute } from '../../../../src/utils/record-routes';
+import { getContactFormRoute, getProfileFormRoute } from '../../../../src/utils/record-routes';
 import { getSectionItems } from '../../../../src/utils/section-items';
 
 export default function ProfileScreen() {
@@ -25,13 +26,14 @@ export default function ProfileScreen() {
   const content = useVaultContent(vaultId);
   const { profile } = content;
 
-  if (!vault || !profile) return <UnavailableScreen query={content} />;
+  if (!vault || !profile) return <FallbackScreen query={content} />;
   const { canEdit } = vault;
   const title = t('sections.profile.title');
   const hasFacts = getFilledProfileFields(profile).length > 0;
   const contactItems = getSectionItems('profile', content).filter(({ contact }) => contact);
   const header = (
     <>
+      {!canEdit && <ReadOnlyBadge />}
       {profile.isDamaged && (
         <Notice color="warning" message={t('records.damaged.profileMessage')} />
       )}
@@ -53,7 +55,7 @@ export default function ProfileScreen() {
       <AudienceNotice vaultId={vaultId} section="profile" />
     </>
   );
-  const openForm = () => router.push(`/vault/${vaultId}/profile/form`);
+  const openForm = () => router.navigate(getProfileFormRoute(vaultId));
 
   return (
     <ListScreen

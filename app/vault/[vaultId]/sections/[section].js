@@ -1,14 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FallbackScreen } from '../../../../src/components/common/FallbackScreen';
 import { ListScreen } from '../../../../src/components/common/ListScreen';
 import { AddRecordButton } from '../../../../src/components/records/AddRecordButton';
 import { MessagesLink } from '../../../../src/components/records/MessagesLink';
+import { ReadOnlyBadge } from '../../../../src/components/records/ReadOnlyBadge';
 import { SearchButton } from '../../../../src/components/records/SearchButton';
 import { SectionEmptyState } from '../../../../src/components/records/SectionEmptyState';
 import { SectionListItem } from '../../../../src/components/records/SectionListItem';
 import { Suggestions } from '../../../../src/components/records/Suggestions';
-import { UnavailableScreen } from '../../../../src/components/records/UnavailableScreen';
 import { useVaultContent } from '../../../../src/hooks/use-vault-content';
 import { useVault } from '../../../../src/hooks/use-vaults';
 import { ENTRY_SECTIONS } from '../../../../src/utils/entry-types';
@@ -26,7 +27,7 @@ export default function SectionListScreen() {
   );
 
   if (!ENTRY_SECTIONS.includes(section) || !vault?.sections.includes(section)) {
-    return <UnavailableScreen query={content} />;
+    return <FallbackScreen query={content} />;
   }
   const canAdd = vault.canEdit && !content.isPending && !content.error;
   const footer = canAdd && (
@@ -48,6 +49,7 @@ export default function SectionListScreen() {
       items={items}
       renderItem={({ item }) => <SectionListItem vault={vault} section={section} item={item} />}
       emptyState={<SectionEmptyState vault={vault} section={section} />}
+      listHeader={!vault.canEdit && <ReadOnlyBadge />}
       listFooter={footer}
       floatingButton={canAdd && <AddRecordButton vaultId={vaultId} section={section} />}
     />

@@ -8,6 +8,7 @@ export default {
   deleteNamed: 'Delete {{name}}',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   loading: 'Loading',
   ok: 'OK',
   save: 'Save',
@@ -23,6 +24,10 @@ export default {
     today: 'today at {{time}}',
     tomorrow: 'tomorrow at {{time}}',
     other: '{{date}} at {{time}}',
+  },
+  missing: {
+    title: 'This is no longer here',
+    message: 'It was deleted, or it isn’t shared with you.',
   },
   offline: {
     title: 'Offline',

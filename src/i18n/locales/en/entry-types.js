@@ -128,7 +128,7 @@ export default {
     option: 'Social media',
     example: 'Facebook',
     notesPrompt: 'Should it be closed, or kept as a memorial? Leave out the password.',
-    fields: { institution: 'Your name there', beneficiary: 'Who should look after it' },
+    fields: { institution: 'User name', beneficiary: 'Who should look after it' },
   },
   password_manager: {
     name: 'Password manager',
@@ -157,7 +157,7 @@ export default {
       institution: 'Funeral home',
       phone: 'Funeral home’s phone',
       location: 'Where any prepaid plan or plot deed is',
-      notes: 'Your wishes',
+      notes: 'Wishes',
     },
   },
   other: {

@@ -14,7 +14,7 @@ export default {
     notes: 'Notes',
     kind: 'Who is this?',
     name: 'Name',
-    relation: 'Relation to you',
+    relation: 'Relation',
     email: 'Email',
     legalName: 'Legal name',
     dateOfBirth: 'Date of birth',
@@ -40,6 +40,7 @@ export default {
   notStarted: 'Not started',
   nothingYet: 'Nothing yet',
   updated: 'Updated {{date}}',
+  noDetails: 'No details have been added yet.',
   deleted: 'Deleted',
   deleteFailed: 'It wasn’t deleted',
   list: {
@@ -100,11 +101,6 @@ export default {
     invitees: '{{names}} will see it after accepting your invitation.',
     emergencyReaders: '{{names}} will see it if emergency access opens.',
   },
-  detail: {
-    missingTitle: 'This is no longer here',
-    missingMessage: 'It was deleted, or it isn’t shared with you.',
-    goBack: 'Go back',
-  },
   damaged: {
     title: 'Damaged record',
     subtitle: 'This one can’t be read',
@@ -120,6 +116,7 @@ export default {
     newContact: 'Add a person',
     editContact: 'Edit person',
     example: 'For example, {{example}}',
+    defaultTitles: { funeral_wishes: 'My funeral wishes', password_manager: 'Password manager' },
     titleRequired: 'Give this entry a title.',
     petNameRequired: 'Enter your pet’s name.',
     nameRequired: 'Enter this person’s name.',
@@ -152,7 +149,7 @@ export default {
     identity: {
       heading: 'Identity',
       add: 'Add name and date of birth',
-      addHint: 'And where ID documents are kept',
+      addHint: 'And where your ID is kept',
     },
     medical: {
       heading: 'Medical facts',
