@@ -6,7 +6,7 @@ import { UploadRow } from '../../src/components/documents/UploadRow';
 import { MessageCard } from '../../src/components/messages/MessageCard';
 import { NewMessageCards } from '../../src/components/messages/NewMessageCards';
 import { ReceivedMessages } from '../../src/components/messages/ReceivedMessages';
-import { useMessages } from '../../src/hooks/use-messages';
+import { useHasMessages, useMessages } from '../../src/hooks/use-messages';
 import { useRefreshOnFocus } from '../../src/hooks/use-refresh';
 import { useCurrentUser } from '../../src/hooks/use-session';
 import { useShares } from '../../src/hooks/use-shares';
@@ -24,6 +24,7 @@ export default function MessagesScreen() {
   useRefreshOnFocus();
 
   const sharedVaults = vaults.filter(({ id, status }) => id !== vaultId && status === 'active');
+  const hasReceivedMessages = useHasMessages(sharedVaults.map(({ id }) => id));
   // Without the shares, every message would appear to have no recipient.
   const messages = sharesQuery.data ? sortNewestFirst(messagesQuery.data ?? []) : [];
 
@@ -53,7 +54,8 @@ export default function MessagesScreen() {
         </>
       }
       emptyState={
-        uploads.length === 0 && (
+        uploads.length === 0 &&
+        !hasReceivedMessages && (
           <EmptyState
             icon="heart-outline"
             title={t('messages.list.emptyTitle')}

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useRef } from 'react';
 
 // iOS resets every omitted field of the audio mode, so both modes name the same fields. Without
@@ -118,10 +117,4 @@ function usePlayer(uri) {
   };
 }
 
-/** Prevents the screen from sleeping while it is mounted; sleep pauses recording and playback. */
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
-
-export const audio = { hasPermission, requestPermission, useRecorder, usePlayer, KeepAwake };
+export const audio = { hasPermission, requestPermission, useRecorder, usePlayer };

@@ -9,6 +9,7 @@ import { device } from './device';
 import { display } from './display';
 import { files } from './files';
 import { haptics } from './haptics';
+import { KeepAwake } from './KeepAwake';
 import { keyValueStorage } from './key-value-storage';
 import { linking } from './linking';
 import { network } from './network';
@@ -32,6 +33,7 @@ export function createDeviceAdapters({ sentryDsn } = {}) {
     display,
     files,
     haptics,
+    KeepAwake,
     keyValueStorage,
     linking,
     network,

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { listActivity, undoActivity } from '../services/activity';
 import { queryKeys } from '../store/query-keys';
+import { isActivityShown } from '../utils/activity';
 import { useApiClient, useRuntime } from './use-runtime';
 
 const PAGE_SIZE = 50;
@@ -29,9 +30,9 @@ export function useLatestActivity(vaultId) {
   const { data } = useQuery({
     ...UNCACHED,
     queryKey: getActivityKey(vaultId, 'latest'),
-    queryFn: () => listActivity(apiClient, vaultId, { limit: 1 }),
+    queryFn: () => listActivity(apiClient, vaultId, { limit: PAGE_SIZE }),
   });
-  return data?.[0];
+  return data?.find(isActivityShown);
 }
 
 export function useUndoActivity(vaultId) {

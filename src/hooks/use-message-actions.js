@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { formatRecipientNames, getEditMessageRoute, getMessageTitle } from '../utils/messages';
+import { getEditMessageRoute, getMessageTitle } from '../utils/messages';
+import { formatLabels } from '../utils/share-text';
 import { isShareReachable } from '../utils/shares';
 import { useConfirm, useErrorDialog } from './use-dialog';
 import { useDeleteMessage, useSetMessageStatus } from './use-messages';
@@ -13,7 +14,7 @@ function getReleaseConsequences(t, recipients) {
   if (unreachableRecipients.length === recipients.length) {
     return t('messages.release.confirmNoneReachable');
   }
-  const names = formatRecipientNames(t, unreachableRecipients);
+  const names = formatLabels(t, unreachableRecipients);
   return `${t('messages.release.confirmMessage')} ${t('messages.release.confirmUnreachable', { names })}`;
 }
 
@@ -26,7 +27,7 @@ export function useConfirmRelease() {
       icon: 'mail-open-outline',
       title: t('messages.release.confirmTitle', {
         title,
-        names: formatRecipientNames(t, recipients),
+        names: formatLabels(t, recipients),
       }),
       message: getReleaseConsequences(t, recipients),
       confirmLabel: t('messages.release.confirm'),
@@ -51,7 +52,7 @@ export function useReleaseAction(message, recipients) {
       message: t('errors.recipient_required'),
       confirmLabel: t('messages.release.recipientConfirm'),
     });
-    if (isConfirmed) router.push(getEditMessageRoute(message));
+    if (isConfirmed) router.navigate(getEditMessageRoute(message));
   }
 
   async function release() {
@@ -59,21 +60,21 @@ export function useReleaseAction(message, recipients) {
       await offerRecipientChoice();
     } else if (await confirmRelease(message.title, recipients)) {
       await setStatus('released');
-      showToast(t('messages.release.released', { names: formatRecipientNames(t, recipients) }));
+      showToast(t('messages.release.released', { names: formatLabels(t, recipients) }));
     }
   }
 
   async function makePrivate() {
-    const { status } = await setStatus('private');
-    if (status === 'private') {
+    const { releaseOnDeath } = await setStatus('private');
+    if (releaseOnDeath === message.releaseOnDeath) {
       showToast(t('messages.release.madePrivate'));
       return;
     }
-    // The response has the effective status, which an open death request keeps at released.
+    // The server clears releaseOnDeath when an open death request had released the message.
     await confirm({
       icon: 'hourglass-outline',
-      title: t('messages.release.deathRequestTitle'),
-      message: t('messages.release.deathRequestMessage'),
+      title: t('messages.release.deliveryStoppedTitle'),
+      message: t('messages.release.deliveryStoppedMessage'),
       confirmLabel: t('common.ok'),
       cancelLabel: null,
     });

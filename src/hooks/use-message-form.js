@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getMessageDraftKey, getRecipients } from '../utils/messages';
-import { useConfirm } from './use-dialog';
+import { useConfirm, useErrorDialog } from './use-dialog';
 import { useDiscardGuard } from './use-discard-guard';
 import { useDraft } from './use-draft';
 import { useConfirmRelease } from './use-message-actions';
@@ -25,6 +25,7 @@ export function useMessageForm(vaultId, message) {
   const { accountStorage, adapters } = useRuntime();
   const confirm = useConfirm();
   const confirmRelease = useConfirmRelease();
+  const showError = useErrorDialog();
   const showToast = useToast();
   const { data: shares = [] } = useShares();
   const messagesQuery = useMessages(vaultId);
@@ -71,7 +72,10 @@ export function useMessageForm(vaultId, message) {
   }
 
   async function finishLater() {
-    if (!(await accountStorage.write(draftKey, form.getValues()))) return;
+    if (!(await accountStorage.write(draftKey, form.getValues()))) {
+      showError(null, t('messages.form.draftFailedTitle'));
+      return;
+    }
     showToast(t('messages.form.draftKept'));
     leaveScreen();
   }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
 import {
   createLetter,
   deleteMessage,
@@ -18,6 +18,12 @@ export function getMessagesQuery(apiClient, vaultId) {
 
 export function useMessages(vaultId) {
   return useQuery(getMessagesQuery(useApiClient(), vaultId));
+}
+
+export function useHasMessages(vaultIds) {
+  const apiClient = useApiClient();
+  const queries = useQueries({ queries: vaultIds.map((id) => getMessagesQuery(apiClient, id)) });
+  return queries.some(({ data }) => data?.length > 0);
 }
 
 export function useSaveMessage(vaultId) {

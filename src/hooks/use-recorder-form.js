@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getMessageDraftKey } from '../utils/messages';
 import { useIsOnline } from './use-connection';
+import { useConfirm } from './use-dialog';
 import { useDiscardGuard } from './use-discard-guard';
 import { useDraft } from './use-draft';
 import { useRecordingSession } from './use-recording-session';
@@ -17,6 +18,7 @@ export function useRecorderForm(vaultId) {
   const { t } = useTranslation();
   const { crypto } = useAdapters();
   const isOnline = useIsOnline();
+  const confirm = useConfirm();
   const showToast = useToast();
   const session = useRecordingSession();
   const enqueueMutation = useEnqueueUpload();
@@ -31,7 +33,7 @@ export function useRecorderForm(vaultId) {
   useEffect(
     () =>
       session.store.subscribe(({ recording }, previousState) => {
-        if (recording !== previousState.recording || recording === null) {
+        if (recording !== previousState.recording) {
           form.setValue('recording', recording, { shouldDirty: true });
         }
       }),
@@ -40,7 +42,10 @@ export function useRecorderForm(vaultId) {
 
   useEffect(() => {
     const recording = isRestored && form.getValues('recording');
-    if (recording) session.restore(recording);
+    if (!recording) return;
+    // The session sets the value again if the file is still playable.
+    form.setValue('recording', null, { shouldDirty: true });
+    session.restore(recording);
   }, [form, isRestored, session]);
 
   function enqueueRecording({ title, recipientShareIds, releaseOnDeath, recording }) {
@@ -59,7 +64,19 @@ export function useRecorderForm(vaultId) {
   }
 
   async function submit() {
-    if (await session.requireRecording()) await form.handleSubmit(enqueueRecording)();
+    if (await session.finish()) {
+      await form.handleSubmit(enqueueRecording)();
+      return;
+    }
+    // The recorder's own notice can be scrolled out of view.
+    const isEmpty = session.store.getState().notice === 'empty';
+    await confirm({
+      icon: 'mic-outline',
+      title: t('messages.recorder.missingTitle'),
+      message: t(isEmpty ? 'messages.recorder.notice.empty' : 'messages.recorder.missingMessage'),
+      confirmLabel: t('common.ok'),
+      cancelLabel: null,
+    });
   }
 
   return {

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { createRecordingSession } from '../store/recording-session';
@@ -7,6 +8,7 @@ const POLL_INTERVAL_MS = 100;
 
 export function useRecordingSession() {
   const { appState, audio, crashReporter, files } = useAdapters();
+  const navigation = useNavigation();
   const recorder = audio.useRecorder();
   const session = useMemo(
     () => createRecordingSession({ recorder, files, crashReporter }),
@@ -17,15 +19,17 @@ export function useRecordingSession() {
   useEffect(() => {
     if (!isActive) return undefined;
     const intervalId = setInterval(session.poll, POLL_INTERVAL_MS);
-    const unsubscribe = appState.subscribe((state) => {
+    const unsubscribeBlur = navigation.addListener('blur', () => session.pause('interrupted'));
+    const unsubscribeAppState = appState.subscribe((state) => {
       if (state === 'active') session.poll();
       else session.pause('interrupted');
     });
     return () => {
       clearInterval(intervalId);
-      unsubscribe();
+      unsubscribeBlur();
+      unsubscribeAppState();
     };
-  }, [isActive, session, appState]);
+  }, [isActive, session, appState, navigation]);
 
   return session;
 }

@@ -9,7 +9,7 @@ import {
 const INITIAL_STATE = {
   /** @type {'idle' | 'starting' | 'recording' | 'paused' | 'stopping' | 'finished'} */
   phase: 'idle',
-  /** @type {'interrupted' | 'limit_reached' | 'empty' | 'failed' | 'lost' | 'missing' | null} */
+  /** @type {'interrupted' | 'limit_reached' | 'empty' | 'failed' | 'lost' | null} */
   notice: null,
   /** `{ uri, durationSec }`; `durationSec` is null until the file is complete. */
   recording: null,
@@ -83,12 +83,6 @@ export function createRecordingSession({ recorder, files, crashReporter }) {
     return store.getState().recording;
   }
 
-  /** Like `finish`, and sets a notice when nothing has been recorded. */
-  async function requireRecording() {
-    if (store.getState().phase === 'idle') reset('missing');
-    return finish();
-  }
-
   async function discard() {
     const recording = await finish();
     if (recording) await files.deleteFile(recording.uri);
@@ -133,5 +127,5 @@ export function createRecordingSession({ recorder, files, crashReporter }) {
     }
   }
 
-  return { store, start, pause, resume, finish, requireRecording, discard, restore, poll };
+  return { store, start, pause, resume, finish, discard, restore, poll };
 }

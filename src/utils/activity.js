@@ -1,6 +1,11 @@
 import dayjs from 'dayjs';
 import { formatLongDate, formatWeekdayDate } from './format';
 
+/** The owner's own downloads are mostly the app's automatic offline copies, and say nothing. */
+export function isActivityShown({ action, isOwner }) {
+  return !(action === 'downloaded' && isOwner);
+}
+
 export function formatActor(t, { isOwner, actorLabel }) {
   return isOwner ? t('activity.actor.owner') : actorLabel || t('activity.actor.unknown');
 }

@@ -84,7 +84,7 @@ export function buildChecklist({ entries, contacts, documents }) {
 
 /** Returns the title of `task`, the details from its record, and the general advice for it. */
 export function describeTask(t, { kind, entry, contact, document, accountTitles }) {
-  const name = entry?.title ?? contact?.name ?? document?.fileName;
+  const name = entry?.title ?? contact?.name;
   const institution =
     entry?.institution ?? t('emergencySummary.checklist.unnamedInstitution', { name });
   const key = `emergencySummary.checklist.tasks.${kind}`;
@@ -95,6 +95,8 @@ export function describeTask(t, { kind, entry, contact, document, accountTitles 
     title: t(`${key}.title`, { name, institution }),
     details: joinDetails([
       isNamedByInstitution && formatList(t, accountTitles ?? [name]),
+      kind === 'funeral_wishes' && name,
+      document && !location && document.fileName,
       location && t('documents.original', { location }),
     ]),
     advice: t(`${key}.description`),

@@ -34,6 +34,10 @@ export function getContactsToCall(contacts) {
   return [...contactsByIdentity.values()];
 }
 
+export function isDirective(document) {
+  return document.category === 'health_care_directive';
+}
+
 export function getKeyDocuments(documents) {
   const sortedDocuments = sortDocuments(documents);
   return KEY_CATEGORIES.flatMap((category) =>

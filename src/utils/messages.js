@@ -1,5 +1,6 @@
-import { formatDuration, formatList, formatLongDate, joinDetails } from './format';
+import { formatDuration, formatLongDate, joinDetails } from './format';
 import { getRecordRoute } from './record-routes';
+import { formatLabels } from './share-text';
 import { getShareStatus, isShareActive, isShareReachable } from './shares';
 
 export const MESSAGE_ICONS = { letter: 'mail-outline', voice: 'mic-outline' };
@@ -35,13 +36,6 @@ export function getRecipients({ recipientShareIds }, shares) {
   return shares.filter((share) => recipientShareIds.includes(share.id));
 }
 
-export function formatRecipientNames(t, recipients) {
-  return formatList(
-    t,
-    recipients.map((share) => share.label),
-  );
-}
-
 /** An ended share is offered only while it is a recipient, so that it can be removed. */
 export function getRecipientOptions(shares, recipientShareIds) {
   return shares
@@ -60,7 +54,7 @@ export function getDeliveryWarnings(message, shares) {
     .map((share) => ({ reason: getShareStatus(share), share }));
   if (!message.releaseOnDeath || message.status === 'released') return warnings;
 
-  if (recipients.length === 0) warnings.push({ reason: 'no_recipient' });
+  if (recipients.length === 0) return [{ reason: 'no_recipient' }];
   if (!shares.some((share) => isShareActive(share) && share.canRequestAccess)) {
     warnings.push({ reason: 'no_requester' });
   }
@@ -69,7 +63,7 @@ export function getDeliveryWarnings(message, shares) {
 
 /** "Letter to Anna" or "2:14 · To Anna and David", as the owner's list shows it. */
 export function formatMessageSummary(t, message, recipients) {
-  const names = formatRecipientNames(t, recipients);
+  const names = formatLabels(t, recipients);
   const deliveryText = message.releaseOnDeath && t('messages.list.releaseOnDeath');
   if (message.kind === 'letter' && names) {
     return joinDetails([t('messages.list.letterTo', { names }), deliveryText]);

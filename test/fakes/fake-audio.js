@@ -88,7 +88,6 @@ export function createFakeAudio({ files }) {
     requestPermission: async () => audio.isPermissionGranted,
     useRecorder: () => recorder,
     usePlayer,
-    KeepAwake: () => null,
 
     // Test controls. `playedFiles` holds the content of each file that was played.
     isPermissionGranted: true,

@@ -35,6 +35,7 @@ export function createFakeAdapters() {
     haptics: { notifySelection: jest.fn(), notifySuccess: jest.fn(), notifyError: jest.fn() },
     display: { useFontScale: jest.fn(() => 1) },
     device: { name: 'Test phone' },
+    KeepAwake: () => null,
     DatePicker: FakeDatePicker,
   };
 }

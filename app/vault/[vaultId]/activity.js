@@ -5,13 +5,14 @@ import { ActivityFooter } from '../../../src/components/activity/ActivityFooter'
 import { EmptyState } from '../../../src/components/common/EmptyState';
 import { ListScreen } from '../../../src/components/common/ListScreen';
 import { useActivity } from '../../../src/hooks/use-activity';
-import { markDayBoundaries } from '../../../src/utils/activity';
+import { isActivityShown, markDayBoundaries } from '../../../src/utils/activity';
 
 export default function ActivityScreen() {
   const { t } = useTranslation();
   const { vaultId } = useLocalSearchParams();
   const query = useActivity(vaultId);
-  const items = markDayBoundaries(query.data?.pages.flat() ?? []);
+  const items = markDayBoundaries(query.data?.pages.flat().filter(isActivityShown) ?? []);
+  const isEmpty = items.length === 0 && !query.hasNextPage;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
@@ -25,14 +26,16 @@ export default function ActivityScreen() {
       items={items}
       renderItem={({ item }) => <ActivityCard vaultId={vaultId} item={item} />}
       listProps={{ onEndReached: loadNextPage }}
-      listFooter={items.length > 0 && <ActivityFooter query={query} />}
+      listFooter={!isEmpty && <ActivityFooter query={query} />}
       emptyState={
-        <EmptyState
-          icon="list-outline"
-          color="violet"
-          title={t('activity.emptyTitle')}
-          message={t('activity.emptyMessage')}
-        />
+        isEmpty && (
+          <EmptyState
+            icon="list-outline"
+            color="violet"
+            title={t('activity.emptyTitle')}
+            message={t('activity.emptyMessage')}
+          />
+        )
       }
     />
   );

@@ -2,6 +2,7 @@ import { appState } from '../../../src/adapters/app-state';
 import { audio } from '../../../src/adapters/audio';
 import { clipboard } from '../../../src/adapters/clipboard';
 import { crypto } from '../../../src/adapters/crypto';
+import { KeepAwake } from '../../../src/adapters/KeepAwake';
 import { linking } from '../../../src/adapters/linking';
 import { createPdfViewer } from '../../../src/adapters/pdf-viewer/create-pdf-viewer';
 import { scanner } from '../../../src/adapters/scanner';
@@ -22,6 +23,7 @@ export function createBrowserAdapters() {
     audio,
     clipboard,
     crypto,
+    KeepAwake,
     scanner,
     biometrics: browserBiometrics,
     crashReporter: { captureError: (error) => console.error(error), addFailedCall: doNothing },

@@ -13,7 +13,7 @@ export const scenarios = {
     await press(page, /Margaret/);
     await waitForText(page, 'Call first');
     await capture(page, 'Start here, offline');
-    await press(page, /Health care directive/);
+    await press(page, 'Open health care directive');
     await capture(page, 'Directive, offline');
     await press(page, 'Back');
     await press(page, /more people/);

@@ -74,6 +74,7 @@ export const scenarios = {
     await capture(page, 'Recorder, ready');
     await press(page, 'Save as private');
     await capture(page, 'Recorder, nothing recorded');
+    await press(page, 'OK');
     await fillField(page, 'Title', 'Happy birthday');
     await press(page, 'Anna', 'checkbox');
     await press(page, 'Record');

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDocuments } from '../../hooks/use-documents';
 import { spacing } from '../../theme';
 import { formatActivity, formatActivityDay } from '../../utils/activity';
-import { formatTime } from '../../utils/format';
+import { isAlwaysOffline } from '../../utils/documents';
+import { formatTime, joinDetails } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
@@ -28,6 +30,8 @@ const ACTION_APPEARANCE = {
 export function ActivityCard({ vaultId, item }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const document = useDocuments(vaultId).data?.find(({ id }) => id === item.recordId);
+  const isOfflineCopy = item.action === 'downloaded' && document && isAlwaysOffline(document);
   const hasChanges = item.changes.length > 0;
   const expandableProps = hasChanges && {
     'aria-expanded': isExpanded,
@@ -42,7 +46,10 @@ export function ActivityCard({ vaultId, item }) {
         <ListRow
           {...(ACTION_APPEARANCE[item.action] ?? ACCESS_REQUEST_APPEARANCE)}
           title={formatActivity(t, item)}
-          subtitle={formatTime(item.createdAt)}
+          subtitle={joinDetails([
+            formatTime(item.createdAt),
+            isOfflineCopy && t('activity.offlineCopy'),
+          ])}
           {...expandableProps}
         >
           {hasChanges && (

@@ -26,7 +26,7 @@ export function AccessNotice({ vault }) {
           isCompact
           variant="secondary"
           label={t('emergencySummary.askForAccess')}
-          onPress={() => router.push(`/vault/${vault.id}/access-request`)}
+          onPress={() => router.navigate(`/vault/${vault.id}/access-request`)}
         />
       )}
     </Notice>

@@ -4,7 +4,7 @@ import { Button } from '../common/Button';
 import { ContactRow } from '../records/ContactRow';
 import { SummarySection } from './SummarySection';
 
-// A longer list would push the medical facts and the directive off the first screen.
+// A longer list would push the medical facts off the first screen.
 const COLLAPSED_COUNT = 2;
 
 export function CallListSection({ contacts }) {

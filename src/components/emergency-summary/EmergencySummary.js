@@ -5,6 +5,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { AccessNotice } from './AccessNotice';
 import { CallListSection } from './CallListSection';
+import { DirectiveButton } from './DirectiveButton';
 import { EntrySection } from './EntrySection';
 import { FactSection } from './FactSection';
 import { KeyDocumentSection } from './KeyDocumentSection';
@@ -29,6 +30,7 @@ export function EmergencySummary({ vault, content }) {
           message={t(`emergencySummary.emptyMessage.${reader}`, { name: vault.ownerLabel })}
         />
       )}
+      <DirectiveButton vaultId={vault.id} keyDocuments={summary.keyDocuments} />
       <CallListSection contacts={summary.contactsToCall} />
       <FactSection title={t('emergencySummary.medical.heading')} facts={summary.medicalFacts} />
       <KeyDocumentSection
@@ -48,7 +50,7 @@ export function EmergencySummary({ vault, content }) {
           color="teal"
           title={t('emergencySummary.checklist.title')}
           subtitle={t('emergencySummary.checklist.linkSubtitle')}
-          onPress={() => router.push(`/vault/${vault.id}/checklist`)}
+          onPress={() => router.navigate(`/vault/${vault.id}/checklist`)}
         />
       </SummarySection>
     </>

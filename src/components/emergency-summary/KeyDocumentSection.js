@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { isDirective } from '../../utils/emergency-summary';
 import { getSectionRoute } from '../../utils/sections';
 import { ListRow } from '../common/ListRow';
 import { DocumentRow } from '../documents/DocumentRow';
@@ -9,7 +10,7 @@ import { SummarySection } from './SummarySection';
 export function KeyDocumentSection({ vaultId, keyDocuments, documentCount }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const hasDirective = keyDocuments.some(({ category }) => category === 'health_care_directive');
+  const hasDirective = keyDocuments.some(isDirective);
 
   return (
     <SummarySection title={t('emergencySummary.documents.heading')}>
@@ -22,7 +23,7 @@ export function KeyDocumentSection({ vaultId, keyDocuments, documentCount }) {
           color="info"
           title={t('emergencySummary.documents.all')}
           subtitle={!hasDirective && t('emergencySummary.documents.noDirective')}
-          onPress={() => router.push(getSectionRoute(vaultId, 'documents'))}
+          onPress={() => router.navigate(getSectionRoute(vaultId, 'documents'))}
         />
       )}
     </SummarySection>

@@ -19,7 +19,7 @@ const OWNER_FORMATS = [...GRANTEE_FORMATS, 'access_summary'];
 
 export function ExportForm({ vault }) {
   const { t } = useTranslation();
-  const { KeepAwake } = useAdapters().audio;
+  const { KeepAwake } = useAdapters();
   const { saveExport, isSaving, progress, cancel } = useVaultExport(vault);
   const [format, setFormat] = useState('pdf');
   const [revealAccountNumbers, setRevealAccountNumbers] = useState(false);

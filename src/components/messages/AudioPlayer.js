@@ -12,7 +12,7 @@ const SKIP_SEC = 15;
 /** Plays the local file at `uri`, whose recorded duration is `durationSec`. */
 export function AudioPlayer({ uri, durationSec, shouldAutoPlay = false }) {
   const { t } = useTranslation();
-  const { KeepAwake } = useAdapters().audio;
+  const { KeepAwake } = useAdapters();
   const playback = usePlayback(uri, { durationSec, shouldAutoPlay });
   const { isPlaying, positionSec, seekTo } = playback;
 

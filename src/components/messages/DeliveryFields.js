@@ -44,7 +44,7 @@ export function DeliveryFields({ control, message }) {
               isCompact
               variant="secondary"
               label={t('messages.form.invite')}
-              onPress={() => router.push('/share/form')}
+              onPress={() => router.navigate('/share/form')}
             />
           </Notice>
         </Field>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useShares } from '../../hooks/use-shares';
-import { formatRecipientNames, getRecipients } from '../../utils/messages';
+import { getRecipients } from '../../utils/messages';
+import { formatLabels } from '../../utils/share-text';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { DeliveryWarnings } from './DeliveryWarnings';
@@ -11,7 +12,7 @@ export function DeliverySummary({ message }) {
   const { t } = useTranslation();
   const { data: shares = [] } = useShares();
   const recipients = getRecipients(message, shares);
-  const names = formatRecipientNames(t, recipients);
+  const names = formatLabels(t, recipients);
 
   return (
     <>

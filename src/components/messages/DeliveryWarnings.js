@@ -34,7 +34,7 @@ export function DeliveryWarnings({ message, shares }) {
             isCompact
             variant="secondary"
             label={remedy.label}
-            onPress={() => router.push(remedy.route)}
+            onPress={() => router.navigate(remedy.route)}
           />
         )}
       </Notice>

@@ -32,7 +32,7 @@ export function MessageCard({ message, shares }) {
           icon={MESSAGE_ICONS[message.kind]}
           title={title}
           subtitle={formatMessageSummary(t, message, recipients)}
-          onPress={() => router.push(getMessageRoute(message))}
+          onPress={() => router.navigate(getMessageRoute(message))}
         >
           {getDeliveryWarnings(message, shares).map(({ reason, share }) => (
             <AppText

@@ -53,15 +53,16 @@ export function MessageForm({ vaultId, message }) {
           <WritingPrompts form={form} />
         </>
       )}
-      <DeliveryFields control={form.control} message={message} />
       {!message && form.formState.isDirty && (
         <Button
+          isCompact
           variant="text"
           icon="time-outline"
           label={t('messages.form.finishLater')}
           onPress={finishLater}
         />
       )}
+      <DeliveryFields control={form.control} message={message} />
     </FormScreen>
   );
 }

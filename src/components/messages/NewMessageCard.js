@@ -17,7 +17,7 @@ export function NewMessageCard({ vaultId, kind, style }) {
   return (
     <Card
       aria-label={label}
-      onPress={() => router.push(getNewMessageRoute(vaultId, kind))}
+      onPress={() => router.navigate(getNewMessageRoute(vaultId, kind))}
       style={style}
     >
       <IconTile icon={ICONS[kind]} />

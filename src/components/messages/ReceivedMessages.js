@@ -33,14 +33,14 @@ export function ReceivedMessages({ vaultId, heading }) {
           t(`messages.kind.${message.kind}`),
           isVoice ? formatDuration(message.durationSec) : formatShortDate(message.createdAt),
         ])}
-        onPress={() => router.push(route)}
+        onPress={() => router.navigate(route)}
         trailing={
           isVoice && (
             <IconButton
               variant="tinted"
               icon="play"
               label={t('messages.received.play', { title })}
-              onPress={() => router.push(`${route}?autoPlay=true`)}
+              onPress={() => router.navigate(`${route}?autoPlay=true`)}
             />
           )
         }

@@ -22,7 +22,7 @@ const INFORMATIVE_NOTICES = ['interrupted', 'limit_reached'];
 
 export function RecorderPanel({ session }) {
   const { t } = useTranslation();
-  const { audio, haptics } = useAdapters();
+  const { haptics, KeepAwake } = useAdapters();
   const confirm = useConfirm();
   const phase = useStore(session.store, (state) => state.phase);
   const notice = useStore(session.store, (state) => state.notice);
@@ -68,7 +68,7 @@ export function RecorderPanel({ session }) {
 
   return (
     <Card>
-      {phase === 'recording' && <audio.KeepAwake />}
+      {phase === 'recording' && <KeepAwake />}
       <Badge label={phaseLabel} {...PHASE_BADGES[phase]} style={styles.badge} />
       {notice && (
         <Notice

@@ -1,4 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { DetailActions } from '../../../../src/components/common/DetailActions';
 import { ScrollScreen } from '../../../../src/components/common/ScrollScreen';
 import { DeliverySummary } from '../../../../src/components/messages/DeliverySummary';
@@ -12,6 +13,7 @@ import { useVault } from '../../../../src/hooks/use-vaults';
 import { getEditMessageRoute } from '../../../../src/utils/messages';
 
 export default function MessageScreen() {
+  const { t } = useTranslation();
   const { vaultId, id, autoPlay } = useLocalSearchParams();
   const router = useRouter();
   const goBack = useGoBack();
@@ -22,16 +24,21 @@ export default function MessageScreen() {
   if (!message || !vault) return <MissingMessage query={messagesQuery} />;
 
   const isOwner = vault.level === 'owner';
+  const isCached = isOwner && message.kind === 'letter';
   const isIntact = !message.isDamaged;
   const footer = isOwner && (
     <DetailActions
-      onEdit={isIntact && (() => router.push(getEditMessageRoute(message)))}
+      onEdit={isIntact && (() => router.navigate(getEditMessageRoute(message)))}
       onDelete={async () => (await deleteMessage(message)) && goBack()}
     />
   );
 
   return (
-    <ScrollScreen isRefreshable footer={footer}>
+    <ScrollScreen
+      isRefreshable
+      offlineMessage={isCached ? undefined : t('messages.detail.offline')}
+      footer={footer}
+    >
       <MessageContent
         message={message}
         ownerLabel={vault.ownerLabel}

@@ -3,10 +3,11 @@ export default {
   today: 'Today',
   yesterday: 'Yesterday',
   emptyTitle: 'Nothing has happened yet',
-  emptyMessage: 'When you or someone you trust adds, changes or opens something, it shows here.',
+  emptyMessage: 'Here you’ll see who added, changed or downloaded what.',
   privacyNote: 'Only you can see this list.',
   loadMore: 'Show earlier activity',
   offline: 'Activity needs a connection.',
+  offlineCopy: 'The app does this by itself, for emergencies',
   actor: { owner: 'You', unknown: 'Someone' },
   record: {
     named: '“{{title}}”',

@@ -9,6 +9,8 @@ export default {
   identity: { heading: 'For forms and front desks' },
   documents: {
     heading: 'Key documents',
+    openDirective_one: 'Open health care directive',
+    openDirective_other: 'See health care directives',
     all: 'All documents',
     noDirective: 'No document here is marked as a health care directive.',
   },
@@ -33,7 +35,7 @@ export default {
     introductionTitle: 'One thing at a time',
     introduction: 'Very little of this is urgent, and you don’t have to do it alone.',
     progress: '{{tickedCount}} of {{taskCount}} done',
-    storageNote: 'Your ticks stay on this phone. No one else sees them.',
+    storageNote: 'What you check off stays on this phone. No one else sees it.',
     open: 'Details for: {{task}}',
     groups: { immediate: 'Today', firstWeek: 'This week', later: 'When you’re ready' },
     tasks: {
@@ -47,7 +49,7 @@ export default {
       },
       pet: { title: 'Make sure {{name}} is cared for', description: 'Food, water and company.' },
       funeral_wishes: {
-        title: 'Read “{{name}}”',
+        title: 'Read the funeral wishes',
         description: 'Some things may already be chosen or paid for.',
       },
       funeral_home: {
@@ -60,7 +62,7 @@ export default {
         description: 'The funeral home can do this. Banks and insurers each ask for a copy.',
       },
       will: {
-        title: 'Find the original of “{{name}}”',
+        title: 'Find the original will',
         description: 'A court usually asks for the signed paper.',
       },
       find_will: {

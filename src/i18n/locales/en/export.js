@@ -31,7 +31,7 @@ export default {
   privacy: {
     pdf: 'Anyone who has this file can read it. Keep it somewhere safe.',
     zip: 'Anyone who has this file can read it, and its records include full account numbers. Keep it somewhere safe.',
-    access_summary: 'There is nothing secret on this page, so it’s safe to leave out.',
+    access_summary: 'This page has nothing secret on it.',
   },
   folderHint: 'Next, your phone asks where to put it.',
   preparing: 'Preparing your copy…',

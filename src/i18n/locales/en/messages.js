@@ -12,7 +12,7 @@ export default {
     heading: 'Your messages',
     create: { letter: 'New letter', voice: 'New voice message' },
     continue: { letter: 'Continue your letter', voice: 'Continue your voice message' },
-    emptyTitle: 'Leave them your own words',
+    emptyTitle: 'In your own words',
     emptyMessage: 'Write a letter or record your voice. It stays private until you release it.',
     letterTo: 'Letter to {{names}}',
     to: 'To {{names}}',
@@ -52,16 +52,16 @@ export default {
     madePrivate: 'Private again. Only you can open it.',
     recipientTitle: 'Who is it for?',
     recipientConfirm: 'Choose people',
-    deathRequestTitle: 'This message is still released',
-    deathRequestMessage:
-      'It was delivered because your death was reported. Close that request in My Vault, and it becomes private again.',
+    deliveryStoppedTitle: 'This message is private again',
+    deliveryStoppedMessage:
+      'It had been delivered because your death was reported, so “Deliver after my death” is now off. You can turn it back on after you close that request.',
   },
   form: {
     newLetter: 'New letter',
     editTitle: { letter: 'Edit letter', voice: 'Edit voice message' },
     title: 'Title',
     titlePlaceholder: {
-      letter: 'For example, For your wedding day',
+      letter: 'For example, Your wedding day',
       voice: 'For example, Happy birthday',
     },
     titleRequired: 'Give this message a title.',
@@ -81,6 +81,7 @@ export default {
     savedPrivate: 'Saved. Only you can open it.',
     finishLater: 'Finish later',
     draftKept: 'Kept on this phone for later',
+    draftFailedTitle: 'This phone couldn’t keep your letter',
     conflictTitle: 'This message was changed on another device',
     conflictMessage: 'What you typed is still here. Save it in place of the other version?',
     conflictConfirm: 'Save my version',
@@ -120,8 +121,9 @@ export default {
       empty: 'Nothing was recorded. Another app may be using the microphone. Please try again.',
       failed: 'The microphone didn’t start. End any call, then try again.',
       lost: 'The app closed before your recording was finished. Please record it again.',
-      missing: 'Record your message first. Tap Record, and begin when you’re ready.',
     },
+    missingTitle: 'There’s nothing to save yet',
+    missingMessage: 'Tap Record, and begin when you’re ready.',
     deniedTitle: 'The microphone is off',
     deniedMessage:
       'To record a voice message, this app needs your microphone. Turn it on in your phone’s settings, then come back here.',
@@ -141,7 +143,8 @@ export default {
   },
   detail: {
     from: 'From {{name}}',
-    date: { letter: 'Written {{date}}', voice: 'Recorded {{date}}' },
+    date: { letter: 'Written {{date}}', voice: '{{date}}' },
+    offline: 'This message isn’t kept on this phone.',
     saveCopy: 'Save a copy to keep',
     savedCopy: 'Saved as “{{fileName}}”',
     damaged: 'This message is damaged and can’t be opened.',
