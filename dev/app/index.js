@@ -1,28 +1,21 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { AppRoot } from '../../src/components/app/AppRoot';
 import { createRuntime } from '../../src/store/create-runtime';
 import { readPreviewSettings } from './preview-settings';
 
-/** The API runs on the computer that serves the bundle. dev/start.js sets the port. */
-function getApiUrl(hostname) {
-  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
-}
+// The API runs on the computer that serves the bundle, and dev/start.js sets its port. On a phone,
+// @expo/metro-runtime defines window.location as the address of the Expo server.
+const API_URL = `http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
 // Each set of adapters is required only where it can be evaluated.
 function createDependencies() {
   if (Platform.OS === 'web') {
-    return {
-      adapters: require('./adapters').createBrowserAdapters(),
-      apiUrl: readPreviewSettings().apiUrl ?? getApiUrl(window.location.hostname),
-    };
+    const { apiUrl = API_URL } = readPreviewSettings();
+    return { adapters: require('./adapters').createBrowserAdapters(), apiUrl };
   }
-  return {
-    adapters: require('../../src/adapters').createDeviceAdapters(),
-    apiUrl: getApiUrl(new URL(`http://${Constants.expoConfig.hostUri}`).hostname),
-  };
+  return { adapters: require('../../src/adapters').createDeviceAdapters(), apiUrl: API_URL };
 }
 
 const runtime = createRuntime(createDependencies());

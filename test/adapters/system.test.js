@@ -86,20 +86,23 @@ describe('biometrics', () => {
 
 describe('screenPrivacy', () => {
   const [enableFunction, disableFunction] = Platform.select({
-    ios: ['enableAppSwitcherProtectionAsync', 'disableAppSwitcherProtectionAsync'],
-    android: ['preventScreenCaptureAsync', 'allowScreenCaptureAsync'],
+    ios: [
+      ScreenCapture.enableAppSwitcherProtectionAsync,
+      ScreenCapture.disableAppSwitcherProtectionAsync,
+    ],
+    android: [ScreenCapture.preventScreenCaptureAsync, ScreenCapture.allowScreenCaptureAsync],
   });
 
   test('enables the protection of the current platform', async () => {
     await screenPrivacy.enable();
 
-    expect(ScreenCapture[enableFunction]).toHaveBeenCalled();
+    expect(enableFunction).toHaveBeenCalled();
   });
 
   test('disables the protection of the current platform', async () => {
     await screenPrivacy.disable();
 
-    expect(ScreenCapture[disableFunction]).toHaveBeenCalled();
+    expect(disableFunction).toHaveBeenCalled();
   });
 });
 
@@ -132,13 +135,13 @@ test('linking opens the system settings', async () => {
 });
 
 test.each([
-  ['notifySelection', 'selectionAsync', []],
-  ['notifySuccess', 'notificationAsync', ['success']],
-  ['notifyError', 'notificationAsync', ['error']],
-])('haptics.%s calls %s', (method, functionName, expectedArguments) => {
+  ['notifySelection', Haptics.selectionAsync, []],
+  ['notifySuccess', Haptics.notificationAsync, ['success']],
+  ['notifyError', Haptics.notificationAsync, ['error']],
+])('haptics.%s plays its feedback', (method, libraryFunction, expectedArguments) => {
   haptics[method]();
 
-  expect(Haptics[functionName]).toHaveBeenCalledWith(...expectedArguments);
+  expect(libraryFunction).toHaveBeenCalledWith(...expectedArguments);
 });
 
 test('device is named by its model, not by its owner', () => {

@@ -30,7 +30,7 @@ async function submitSignUp(page, { displayLabel, email }) {
   await fillField(page, 'Your name', displayLabel);
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', PASSWORD);
-  await press(page, /^Create my/);
+  await press(page, /^Create/);
   await fillField(page, 'Code', await waitForCode(email));
   await press(page, 'Continue');
 }
@@ -90,7 +90,7 @@ test('a Limited grantee reads the shared sections of a new vault until the owner
 
   const invitationToken = await waitForInvitationToken(grantee.email);
   const granteePage = await openApp(browser, { path: `/invitation?token=${invitationToken}` });
-  await press(granteePage, 'Create my account');
+  await press(granteePage, 'Create account');
   await submitSignUp(granteePage, grantee);
   await press(granteePage, 'Accept');
   await getControl(granteePage, /^Financial/).waitFor();
