@@ -40,7 +40,7 @@ for (const [accountRef, expectedMask] of Object.entries(EXPECTED_MASKS)) {
 
 test('masks account numbers by default', async () => {
   const owner = await server.createUser();
-  await createEntry(owner, { accountRef: '12345678' });
+  await createEntry(owner, { type: 'bank', accountRef: '12345678' });
 
   assert.match(await exportText(owner), /Account number ••••5678/);
 });

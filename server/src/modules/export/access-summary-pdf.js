@@ -4,7 +4,7 @@ import { ACCESS_LEVEL_LABELS } from './labels.js';
 import { COLORS, PAGE, PdfWriter } from './pdf-writer.js';
 
 // What fits on the single page, beside the instructions.
-const MAX_GRANTEE_ROWS = 6;
+const MAX_GRANTEE_ROWS = 8;
 const NAME_WIDTH = 200;
 const ACCESS_COLUMN = { x: PAGE.left + NAME_WIDTH + 12, width: PAGE.width - NAME_WIDTH - 12 };
 const MAX_LISTED_SECTIONS = 2;

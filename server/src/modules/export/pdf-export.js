@@ -6,7 +6,7 @@ import { buildChapters } from './pdf-chapters.js';
 import { writeContents, writeCover } from './pdf-front-matter.js';
 import { COLORS, PAGE, PdfWriter } from './pdf-writer.js';
 
-const LABEL_WIDTH = 128;
+const LABEL_WIDTH = 150;
 const VALUE_COLUMN = { x: PAGE.left + LABEL_WIDTH + 10, width: PAGE.width - LABEL_WIDTH - 10 };
 const TITLE_WIDTH = PAGE.width - 130;
 const ROW_GAP = 3;
