@@ -7,9 +7,11 @@ import { useDraft } from './use-draft';
 import { useAdapters } from './use-runtime';
 import { useToast } from './use-toast';
 
+const DATE_FIELDS = ['dateOfBirth', 'signedOn'];
+
 /** `baseValues` is part of the values so that a restored draft can still tell what was typed. */
 function toFormValues(record, fields) {
-  const getEmptyValue = (field) => (field === 'dateOfBirth' ? null : '');
+  const getEmptyValue = (field) => (DATE_FIELDS.includes(field) ? null : '');
   const values = Object.fromEntries(
     fields.map((field) => [field, record[field] ?? getEmptyValue(field)]),
   );

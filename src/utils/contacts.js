@@ -5,7 +5,7 @@ export const CONTACT_KINDS_BY_SECTION = {
   if_something_happens: ['call_list', 'executor', 'attorney', 'doctor', 'advisor', 'other'],
 };
 
-const KINDS_IMPLIED_BY_RELATION = ['spouse', 'child', 'call_list', 'other'];
+const KINDS_IMPLIED_BY_RELATION = ['emergency', 'spouse', 'child', 'call_list', 'other'];
 
 /**
  * Takes route parameters: an unknown `section` gives undefined, and an unknown `kind` the first,

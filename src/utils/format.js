@@ -74,3 +74,8 @@ export function formatList(t, items) {
 export function joinDetails(details) {
   return details.filter(Boolean).join(' · ');
 }
+
+/** Keeps `text` on one line, with no-break spaces and a word joiner after each hyphen. */
+export function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00a0').replace(/-/g, '-\u2060');
+}

@@ -87,14 +87,14 @@ export function getNextSteps(vaultId, content, shares) {
       name: 'will',
       section: 'documents',
       isDone: documents.length === 0 || hasDocument('will'),
-      route: documentsRoute,
+      route: `${documentsRoute}?category=will`,
     },
     {
       name: 'healthCareDirective',
       section: 'documents',
       icon: 'medkit-outline',
       isDone: documents.length === 0 || hasDocument('health_care_directive'),
-      route: documentsRoute,
+      route: `${documentsRoute}?category=health_care_directive`,
     },
   ];
 

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { getCallList } from '../../src/utils/contacts';
 import { createContact, createEntry, createGrantee, createUser, devApi } from '../support/api';
 import { fillField, press, renderApp, setConnected } from '../support/render-app';
@@ -126,7 +127,7 @@ test('opening a section and a record sends no request', async () => {
   expect(adapters.httpAdapter.requests).toHaveLength(requestCount);
 });
 
-test('a list of 2,000 entries mounts at most 30 rows at first', async () => {
+test('a list holds all of 2,000 entries and mounts at most 30 rows at first', async () => {
   const owner = await createUser();
   const { runtime } = await renderApp({ user: owner });
   const entries = Array.from({ length: 2000 }, () => buildEntry({ vaultId: owner.vaultId }));
@@ -135,6 +136,7 @@ test('a list of 2,000 entries mounts at most 30 rows at first', async () => {
   await press('Financial, 2,000 items');
 
   expect((await screen.findAllByText('Checking')).length).toBeLessThanOrEqual(30);
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(2000);
 });
 
 test('a damaged entry is explained and cannot be edited', async () => {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../hooks/use-runtime';
+import { useScrollToField } from '../../hooks/use-scroll-to-field';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import { Field } from './Field';
@@ -23,6 +24,7 @@ export function ChipField({
   const { t } = useTranslation();
   const { haptics } = useAdapters();
   const { field, fieldState } = useController({ control, name, rules });
+  const viewRef = useScrollToField(field.ref);
   const [isExpanded, setIsExpanded] = useState(false);
   const selectedValues = isMultiple ? field.value : [field.value];
   const visibleOptions = options.filter(
@@ -41,7 +43,7 @@ export function ChipField({
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <Field ref={viewRef} label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <ChipGroup role={isMultiple ? 'group' : 'radiogroup'}>
         {visibleOptions.map((option) => (
           <Chip

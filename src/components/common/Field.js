@@ -5,10 +5,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** The label above a form control, and its error or hint below it. */
-export function Field({ label, hint, errorMessage, children }) {
+export function Field({ ref, label, hint, errorMessage, children }) {
   useAnnouncement(errorMessage);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <AppText variant="label" style={styles.inset}>
         {label}
       </AppText>

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollContext } from '../../hooks/use-scroll-to-field';
 import { useTheme } from '../../hooks/use-theme';
 import { spacing } from '../../theme';
 import { Button } from './Button';
@@ -34,17 +35,29 @@ export function FormScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+
+  const scrollToView = useCallback((view) => {
+    view.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current.scrollTo({ y, animated: false }),
+    );
+  }, []);
+
   return (
     <Screen isModal offlineMessage={t('common.offline.form')} {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[screenContentStyles.content, styles.content]}
+        contentContainerStyle={screenContentStyles.content}
       >
-        {isDraftRestored && (
-          <Notice isAlert icon="time-outline" message={t('common.form.draftRestored')} />
-        )}
-        {children}
+        <View ref={contentRef} style={styles.content}>
+          {isDraftRestored && (
+            <Notice isAlert icon="time-outline" message={t('common.form.draftRestored')} />
+          )}
+          <FormScrollContext value={scrollToView}>{children}</FormScrollContext>
+        </View>
       </KeyboardAwareScrollView>
       {onSubmit && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -69,6 +82,6 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.gutter },
   footer: { gap: spacing.small, paddingHorizontal: spacing.gutter, paddingVertical: spacing.gap },
 });

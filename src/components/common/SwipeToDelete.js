@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from '../../hooks/use-theme';
 import { radius, spacing } from '../../theme';
@@ -48,15 +48,13 @@ export function SwipeToDelete({ name, onDelete, children }) {
       onSwipeableClose={() => setIsOpen(false)}
       containerStyle={styles.container}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  // The release that ends a swipe must not also press the row.
-  inert: { pointerEvents: 'none' },
   action: {
     minWidth: 88,
     marginLeft: spacing.small,

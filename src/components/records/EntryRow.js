@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { maskAccountRef } from '../../utils/account-numbers';
 import { getEntryIcon } from '../../utils/entry-types';
-import { joinDetails } from '../../utils/format';
+import { joinDetails, preventLineBreaks } from '../../utils/format';
 import { getRecordRoute } from '../../utils/record-routes';
 import { SECTION_APPEARANCE } from '../../utils/sections';
 import { ListRow } from '../common/ListRow';
@@ -16,15 +16,17 @@ export function EntryRow({ entry }) {
 
   if (entry.isDamaged) return <DamagedRow onPress={openEntry} />;
   // A pet's institution is its vet, which would read as a description of the pet.
-  const details =
-    entry.type !== 'pet' &&
-    joinDetails([entry.institution, entry.accountRef && maskAccountRef(entry.accountRef)]);
+  const institution = entry.type !== 'pet' && entry.institution;
+  const subtitle = joinDetails([
+    institution || t(`records.entryTypes.${entry.type}.name`),
+    entry.accountRef && preventLineBreaks(maskAccountRef(entry.accountRef)),
+  ]);
   return (
     <ListRow
       icon={getEntryIcon(entry)}
       color={SECTION_APPEARANCE[entry.section].color}
       title={entry.title}
-      subtitle={details || t(`records.entryTypes.${entry.type}.name`)}
+      subtitle={subtitle}
       onPress={openEntry}
     />
   );

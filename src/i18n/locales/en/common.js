@@ -32,6 +32,7 @@ export default {
   offline: {
     title: 'Offline',
     saved: 'Showing what’s on this phone',
+    savedToday: 'Saved on this phone at {{time}}',
     savedAt: 'Saved on this phone {{dateTime}}',
     form: 'You can keep typing, and save when you’re back online.',
     notSavedTitle: 'Not on this phone yet',
