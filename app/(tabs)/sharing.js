@@ -7,7 +7,9 @@ import { SectionHeading } from '../../src/components/common/SectionHeading';
 import { RequestAlerts } from '../../src/components/emergency/RequestAlerts';
 import { PlanLinks } from '../../src/components/sharing/PlanLinks';
 import { ShareCard } from '../../src/components/sharing/ShareCard';
+import { useActiveRequests } from '../../src/hooks/use-access-requests';
 import { useRefreshOnFocus } from '../../src/hooks/use-refresh';
+import { useCurrentUser } from '../../src/hooks/use-session';
 import { useSharingData } from '../../src/hooks/use-sharing-data';
 import { isShareActive } from '../../src/utils/shares';
 
@@ -15,6 +17,7 @@ export default function SharingScreen() {
   const { t } = useTranslation();
   const router = useRouter();
   const { vault, shares, query } = useSharingData();
+  const activeRequests = useActiveRequests(useCurrentUser().vaultId);
   const activeShares = shares.filter(isShareActive);
   const endedShares = shares.filter((share) => !isShareActive(share));
   const openInviteForm = () => router.navigate('/share/form');
@@ -27,7 +30,7 @@ export default function SharingScreen() {
       query={query}
       items={activeShares}
       renderItem={({ item }) => <ShareCard share={item} />}
-      listHeader={<RequestAlerts />}
+      listHeader={activeRequests.length > 0 && <RequestAlerts />}
       emptyState={
         <EmptyState
           icon="people-outline"

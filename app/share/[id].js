@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { FallbackScreen } from '../../src/components/common/FallbackScreen';
 import { ScrollScreen } from '../../src/components/common/ScrollScreen';
 import { AccessPreview } from '../../src/components/emergency/AccessPreview';
 import { InvitationStatusNotice } from '../../src/components/sharing/InvitationStatusNotice';
 import { RevokeButton } from '../../src/components/sharing/RevokeButton';
-import { ShareFallback } from '../../src/components/sharing/ShareFallback';
 import { ShareHeading } from '../../src/components/sharing/ShareHeading';
 import { ShareLinks } from '../../src/components/sharing/ShareLinks';
 import { useSharingData } from '../../src/hooks/use-sharing-data';
@@ -18,7 +18,7 @@ export default function ShareDetailScreen() {
   const share = shares.find((candidate) => candidate.id === id);
 
   if (!query.data || !share) {
-    return <ShareFallback title={t('sharing.detail.title')} query={query} />;
+    return <FallbackScreen title={t('sharing.detail.title')} query={query} />;
   }
   return (
     <ScrollScreen isRefreshable title={t('sharing.detail.title')}>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { FallbackScreen } from '../../src/components/common/FallbackScreen';
 import { PlanForm } from '../../src/components/emergency/PlanForm';
-import { ShareFallback } from '../../src/components/sharing/ShareFallback';
 import { useSharingData } from '../../src/hooks/use-sharing-data';
 
 export default function EmergencyFormScreen() {
@@ -11,7 +11,7 @@ export default function EmergencyFormScreen() {
   const share = shares.find((candidate) => candidate.id === id);
 
   if (!query.data || !share) {
-    return <ShareFallback isModal title={t('emergency.title')} query={query} />;
+    return <FallbackScreen title={t('emergency.title')} query={query} />;
   }
   return <PlanForm share={share} shares={shares} messages={messages} />;
 }

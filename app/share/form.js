@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ShareFallback } from '../../src/components/sharing/ShareFallback';
+import { FallbackScreen } from '../../src/components/common/FallbackScreen';
 import { ShareForm } from '../../src/components/sharing/ShareForm';
 import { useSharingData } from '../../src/hooks/use-sharing-data';
 
@@ -12,7 +12,7 @@ export default function ShareFormScreen() {
 
   if (!query.data || (id && !share)) {
     const title = t(id ? 'sharing.form.editTitle' : 'sharing.form.inviteTitle');
-    return <ShareFallback isModal title={title} query={query} />;
+    return <FallbackScreen title={title} query={query} />;
   }
   return <ShareForm share={share} shares={shares} messages={messages} />;
 }

@@ -6,6 +6,7 @@ import {
 } from '../services/access-requests';
 import { upsertCachedRecord } from '../store/cache-updates';
 import { queryKeys } from '../store/query-keys';
+import { getActiveRequests } from '../utils/access-requests';
 import { useApiClient, useRuntime } from './use-runtime';
 
 export function getAccessRequestsQuery(apiClient, vaultId) {
@@ -17,6 +18,10 @@ export function getAccessRequestsQuery(apiClient, vaultId) {
 
 export function useAccessRequests(vaultId) {
   return useQuery(getAccessRequestsQuery(useApiClient(), vaultId));
+}
+
+export function useActiveRequests(vaultId) {
+  return getActiveRequests(useAccessRequests(vaultId).data ?? []);
 }
 
 /** `sendRequest(apiClient, variables)` resolves with the access request as it now is. */

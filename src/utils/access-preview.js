@@ -1,10 +1,20 @@
-import { getDeathMessages, getFurtherSections, getRequesters } from './emergency-plan';
+import {
+  getDeathMessages,
+  getFurtherSections,
+  getRequesters,
+  hasEmergencyRights,
+} from './emergency-plan';
 import { formatSections, formatTitles } from './share-text';
 import { getMessagesForShare, isShareReachable } from './shares';
 
 function describeMessages(t, key, messages) {
   if (messages.length === 0) return null;
   return t(key, { count: messages.length, titles: formatTitles(t, messages) });
+}
+
+function describeAcceptance(t, share) {
+  if (isShareReachable(share)) return null;
+  return t(`emergency.preview.${share.inviteOnAccess ? 'invitedOnAccess' : 'needsAcceptance'}`);
 }
 
 function describeToday(t, share, messages) {
@@ -23,15 +33,16 @@ function describeEmergency(t, share) {
       ? t('emergency.preview.furtherSections', { sections: formatSections(t, furtherSections) })
       : t('emergency.preview.unchanged'),
     share.canRequestAccess && t('emergency.preview.canRequest'),
-    !isShareReachable(share) &&
-      t(`emergency.preview.${share.inviteOnAccess ? 'invitedOnAccess' : 'needsAcceptance'}`),
+    hasEmergencyRights(share) && describeAcceptance(t, share),
   ];
 }
 
 function describeDeath(t, share, messages) {
+  const deathMessages = getDeathMessages(messages);
   return [
     t(share.level === 'full' ? 'emergency.preview.editingEnds' : 'emergency.preview.asEmergency'),
-    describeMessages(t, 'emergency.preview.deathMessages', getDeathMessages(messages)),
+    describeMessages(t, 'emergency.preview.deathMessages', deathMessages),
+    deathMessages.length > 0 && describeAcceptance(t, share),
   ];
 }
 

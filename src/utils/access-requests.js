@@ -16,10 +16,6 @@ export function isAccessOpen(requests) {
   return requests.some((request) => request.status === 'open');
 }
 
-export function isDeathReported(requests) {
-  return getActiveRequests(requests).some((request) => request.reason === 'death');
-}
-
 export function isDeathRequestOpen(requests) {
   return isAccessOpen(requests.filter((request) => request.reason === 'death'));
 }

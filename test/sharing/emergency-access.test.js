@@ -75,13 +75,14 @@ test('an owner plans, two grantees report a death, access opens and the owner cl
 
   await renderApp({ adapters: samApp.adapters, location: `/vault/${owner.vaultId}` });
   await screen.findByText('Family');
-  await waitFor(() => expect(screen.queryByText(/^(Financial|Thank you)$/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^(Financial|Thank you)$/)).not.toBeOnTheScreen());
 });
 
 test('shows a new request on Home, where the owner stops it with one tap', async () => {
   const { owner, grantee } = await createPlan();
-  const { adapters } = await renderApp({ user: owner });
+  const { adapters, runtime } = await renderApp({ user: owner });
   await screen.findByText('Financial');
+  await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
   await createAccessRequest(grantee);
   await returnToForeground(adapters);
 
@@ -169,6 +170,16 @@ test('ends the warning when the owner removes a person who declined from the pla
 
   await screen.findByRole('heading', { name: 'My Vault' });
   expect(screen.queryByText('Ruth declined your invitation')).toBeNull();
+});
+
+test('warns that inviting someone again clears their emergency access', async () => {
+  const { owner, grantee } = await createPlan();
+  await grantee.api.post(`/vaults/${owner.vaultId}/leave`, {});
+  await renderApp({ user: owner, location: `/share/form?id=${grantee.share.id}` });
+
+  await press('Send invitation');
+
+  expect(await screen.findByText(/clears their emergency access/)).toBeOnTheScreen();
 });
 
 test('offers two-step verification when the plan gets its first requester', async () => {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   createEmail,
   createUser,
+  devApi,
   PASSWORD,
   waitForCode,
   waitForInvitationToken,
@@ -52,6 +53,29 @@ test('still offers an invitation opened while signed out after a restart and sig
   expect(await screen.findByRole('heading', { name: 'Margaret’s vault' })).toBeOnTheScreen();
 });
 
+test('does not reopen an invitation that the signed-in user has seen', async () => {
+  const { invitee, location } = await createInvitationLink();
+  const { adapters, terminate } = await renderApp({ location });
+  await screen.findByRole('button', { name: 'Create account' });
+  await terminate();
+
+  const { runtime } = await renderApp({ adapters, user: invitee });
+
+  await screen.findByRole('button', { name: 'Accept' });
+  expect(runtime.sessionStore.getState().pendingInvitationToken).toBeNull();
+});
+
+test('does not report removed access when the vault list fails to load after accepting', async () => {
+  const { invitee, location } = await createInvitationLink();
+  const { runtime } = await renderApp({ user: invitee, location });
+  await waitFor(() => expect(runtime.queryClient.getQueryData(['vaults'])).toBeDefined());
+  await devApi.post('/dev/faults', { token: invitee.token, route: '/vaults', status: 500 });
+
+  await press('Accept');
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
 test('names the invited email under another account and switches to it', async () => {
   const { invitee, location } = await createInvitationLink();
   await renderApp({ user: await createUser('David'), location });
@@ -84,7 +108,7 @@ test('declines an invitation after a confirmation', async () => {
   await screen.findByText('Decline Margaret’s invitation?');
   await press('Decline');
 
-  await screen.findByText('Nothing is shared with you yet');
+  await screen.findByText('Nothing shared yet');
   expect(await owner.api.get('/shares')).toMatchObject([{ status: 'declined' }]);
 });
 

@@ -41,6 +41,7 @@ async function renderSharedSection(shareFields) {
   });
   await screen.findByText('Checking');
   await waitFor(async () => expect(await readStoredText(app.runtime)).toContain('Checking'));
+  await waitFor(() => expect(app.runtime.queryClient.isFetching()).toBe(0));
   return { owner, grantee, ...app };
 }
 
@@ -188,7 +189,7 @@ describe('changing access', () => {
     await owner.api.put(`/shares/${grantee.share.id}`, { level: 'limited', sections: ['family'] });
     await returnToForeground(adapters);
 
-    await waitFor(() => expect(screen.queryByText('Checking')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Checking')).not.toBeOnTheScreen());
     await waitFor(async () => expect(await readStoredText(runtime)).not.toContain('Checking'));
   });
 
@@ -201,7 +202,7 @@ describe('changing access', () => {
     await press('Back to Shared With Me');
     await press('Dismiss Margaret’s vault');
 
-    expect(await screen.findByText('Nothing is shared with you yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
   });
 
   test('lets a grantee leave a vault', async () => {
@@ -212,7 +213,7 @@ describe('changing access', () => {
     await press('Leave this vault');
     await press('Leave');
 
-    await screen.findByText('Nothing is shared with you yet');
+    await screen.findByText('Nothing shared yet');
     expect(await owner.api.get('/shares')).toMatchObject([{ status: 'left' }]);
   });
 });

@@ -1,19 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../src/components/common/EmptyState';
-import { QueryState } from '../../../src/components/common/QueryState';
-import { ScrollScreen } from '../../../src/components/common/ScrollScreen';
+import { FallbackScreen } from '../../../src/components/common/FallbackScreen';
 import { GranteeRequestView } from '../../../src/components/emergency/GranteeRequestView';
 import { OwnerRequestView } from '../../../src/components/emergency/OwnerRequestView';
 import { useAccessRequests } from '../../../src/hooks/use-access-requests';
-import { useGoBack } from '../../../src/hooks/use-go-back';
 import { useVault, useVaults } from '../../../src/hooks/use-vaults';
 import { getActiveRequests } from '../../../src/utils/access-requests';
 
 export default function AccessRequestScreen() {
   const { t } = useTranslation();
   const { vaultId, id } = useLocalSearchParams();
-  const goBack = useGoBack();
   const vaults = useVaults();
   const vault = useVault(vaultId);
   const requests = useAccessRequests(vaultId);
@@ -28,17 +24,12 @@ export default function AccessRequestScreen() {
     }
   }
   return (
-    <ScrollScreen isRefreshable title={t('emergency.request.title')}>
-      <QueryState query={vault ? requests : vaults}>
-        <EmptyState
-          icon="shield-checkmark-outline"
-          color="success"
-          title={t('emergency.request.emptyTitle')}
-          message={t(`emergency.${role}.emptyMessage`, { owner: vault?.ownerLabel })}
-          actionLabel={t('common.done')}
-          onAction={goBack}
-        />
-      </QueryState>
-    </ScrollScreen>
+    <FallbackScreen
+      title={t('emergency.request.title')}
+      query={vault ? requests : vaults}
+      icon="shield-checkmark-outline"
+      emptyTitle={t('emergency.request.emptyTitle')}
+      message={t(`emergency.${role}.emptyMessage`, { owner: vault?.ownerLabel })}
+    />
   );
 }

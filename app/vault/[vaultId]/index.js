@@ -1,7 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../../src/components/common/QueryState';
-import { ScrollScreen } from '../../../src/components/common/ScrollScreen';
+import { FallbackScreen } from '../../../src/components/common/FallbackScreen';
 import { SharedVaultHome } from '../../../src/components/sharing/SharedVaultHome';
 import { useRefreshOnFocus } from '../../../src/hooks/use-refresh';
 import { useVault, useVaults } from '../../../src/hooks/use-vaults';
@@ -13,12 +12,6 @@ export default function SharedVaultScreen() {
   const vault = useVault(vaultId);
   useRefreshOnFocus();
 
-  if (!vault) {
-    return (
-      <ScrollScreen title={t('sharing.vault.fallbackTitle')}>
-        <QueryState query={vaults} />
-      </ScrollScreen>
-    );
-  }
+  if (!vault) return <FallbackScreen title={t('sharing.vault.fallbackTitle')} query={vaults} />;
   return vault.level === 'owner' ? <Redirect href="/" /> : <SharedVaultHome vault={vault} />;
 }

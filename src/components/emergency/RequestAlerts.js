@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAccessRequests } from '../../hooks/use-access-requests';
+import { useActiveRequests } from '../../hooks/use-access-requests';
 import { useCurrentUser } from '../../hooks/use-session';
 import { useVault } from '../../hooks/use-vaults';
 import {
@@ -8,7 +8,6 @@ import {
   formatRequestTime,
   formatRequestTitle,
 } from '../../utils/access-request-text';
-import { getActiveRequests } from '../../utils/access-requests';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { DenyButton } from './DenyButton';
@@ -19,7 +18,7 @@ export function RequestAlerts() {
   const router = useRouter();
   const { vaultId } = useCurrentUser();
   const vault = useVault(vaultId);
-  const requests = getActiveRequests(useAccessRequests(vaultId).data ?? []);
+  const requests = useActiveRequests(vaultId);
   if (!vault) return null;
 
   return requests.map((request) => (

@@ -11,7 +11,7 @@ export function InvitationReadBack({ fields, messages, clearsEmergencyRights }) 
   const deathMessages = getDeathMessages(messages);
   return (
     <>
-      <AppText variant="header" color="accent" align="center">
+      <AppText variant="button" color="accent" align="center">
         {fields.inviteEmail}
       </AppText>
       <AppText color="supporting" align="center">

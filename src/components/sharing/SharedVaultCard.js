@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccessRequests } from '../../hooks/use-access-requests';
+import { useActiveRequests } from '../../hooks/use-access-requests';
 import { spacing } from '../../theme';
-import { getActiveRequests } from '../../utils/access-requests';
 import { formatVaultAccess } from '../../utils/share-text';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
@@ -15,7 +14,7 @@ import { RequestRow } from '../emergency/RequestRow';
 export function SharedVaultCard({ vault }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const [request] = getActiveRequests(useAccessRequests(vault.id).data ?? []);
+  const [request] = useActiveRequests(vault.id);
   return (
     <RowGroup>
       <ListRow

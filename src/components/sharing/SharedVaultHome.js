@@ -1,8 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useAccessRequests } from '../../hooks/use-access-requests';
+import { useActiveRequests } from '../../hooks/use-access-requests';
 import { useMessages } from '../../hooks/use-messages';
-import { getActiveRequests, isDeathReported } from '../../utils/access-requests';
 import { isConnectionError } from '../../utils/api-error';
 import { Badge } from '../common/Badge';
 import { EmptyState } from '../common/EmptyState';
@@ -23,9 +22,8 @@ import { SharedVaultLinks } from './SharedVaultLinks';
 export function SharedVaultHome({ vault }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const requests = useAccessRequests(vault.id).data ?? [];
   const messages = useMessages(vault.id);
-  const activeRequests = getActiveRequests(requests);
+  const activeRequests = useActiveRequests(vault.id);
   const hasSections = vault.sections.length > 0;
   const canAsk = vault.canRequestAccess && activeRequests.length === 0;
 
@@ -52,7 +50,7 @@ export function SharedVaultHome({ vault }) {
         {activeRequests.map((request) => (
           <RequestRow key={request.id} vault={vault} request={request} />
         ))}
-        {hasSections && isDeathReported(requests) && (
+        {hasSections && activeRequests.some(({ reason }) => reason === 'death') && (
           <ListRow
             icon="checkmark-done-outline"
             color="violet"

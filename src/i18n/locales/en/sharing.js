@@ -79,9 +79,6 @@ export default {
   quotedTitle: '“{{title}}”',
   detail: {
     title: 'Trusted person',
-    missingTitle: 'This person isn’t in your list',
-    missingMessage: 'Go back to Sharing to see everyone you have invited.',
-    missingAction: 'Back to Sharing',
     notice: {
       pending: '{{name}} hasn’t accepted yet. The invitation works until {{date}}.',
       expired: 'The invitation ran out on {{date}}. Send a new one to give {{name}} 14 more days.',
@@ -125,7 +122,7 @@ export default {
   },
   shared: {
     title: 'Shared With Me',
-    emptyTitle: 'Nothing is shared with you yet',
+    emptyTitle: 'Nothing shared yet',
     emptyMessage: 'When someone invites {{email}}, the invitation will be waiting here.',
     emptyAction: 'Check for invitations',
     invitedBy: '{{name}} invited you',
