@@ -15,10 +15,10 @@ export function getPreviousZoomStep(zoom) {
 }
 
 /**
- * Returns the scroll offset that keeps the viewport's center when content scales by `factor`.
- * An offset of 0 stays, so that the beginning of the text remains in view.
+ * Returns the scroll offset that keeps `focalPoint` of the viewport in place when content scales by
+ * `factor`. Without one it keeps the center, or at an offset of 0 the beginning of the text.
  */
-export function getZoomedOffset(offset, viewportLength, factor) {
-  if (offset === 0) return 0;
-  return Math.max(0, (offset + viewportLength / 2) * factor - viewportLength / 2);
+export function getZoomedOffset({ offset, viewportLength, factor, focalPoint }) {
+  const anchor = focalPoint ?? (offset === 0 ? 0 : viewportLength / 2);
+  return Math.max(0, (offset + anchor) * factor - anchor);
 }

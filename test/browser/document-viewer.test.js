@@ -96,6 +96,33 @@ test('redraws the page at the larger size after zooming in', async () => {
   );
 });
 
+test('zooms around the fingers of a pinch', async () => {
+  const page = await openViewer(await createTextPdf());
+  const { width } = await page.locator('canvas').boundingBox();
+  const cdpSession = await page.context().newCDPSession(page);
+  const touchAt = (type, positions) =>
+    cdpSession.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: positions.map((x, id) => ({ x, y: 400, id })),
+    });
+
+  await touchAt('touchStart', [150, 250]);
+  await touchAt('touchMove', [100, 300]);
+  await touchAt('touchEnd', []);
+
+  await page.waitForFunction(
+    (minWidth) => document.querySelector('canvas').width > minWidth,
+    width * 1.9,
+  );
+  assert.equal(
+    await page
+      .getByRole('document')
+      .last()
+      .evaluate(({ scrollLeft }) => scrollLeft),
+    200,
+  );
+});
+
 test("exposes a page's text to screen readers", async () => {
   const page = await openViewer(await createTextPdf());
 

@@ -6,6 +6,7 @@ import {
   MAX_FILE_BYTES,
   validateDocumentFile,
 } from '../../src/utils/file-types';
+import { getZoomedOffset } from '../../src/utils/zoom';
 
 const toBytes = (text) => Buffer.from(text, 'latin1');
 
@@ -76,4 +77,12 @@ test('views the converted copy of a TIFF', () => {
     path: '/files/key?variant=preview',
     mimeType: 'application/pdf',
   });
+});
+
+test.each([
+  ['the beginning of the text', { offset: 0 }, 0],
+  ['the center', { offset: 100 }, 400],
+  ['the point between the fingers', { offset: 0, focalPoint: 300 }, 300],
+])('zooming keeps %s in place', (_, position, expectedOffset) => {
+  expect(getZoomedOffset({ ...position, viewportLength: 400, factor: 2 })).toBe(expectedOffset);
 });

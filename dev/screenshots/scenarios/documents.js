@@ -135,6 +135,9 @@ export const scenarios = {
     await press(page, LONG_NAME);
     await waitForText(page, '100%');
     await capture(page, 'Viewer, photo');
+    await press(page, 'Make larger');
+    await press(page, 'Make larger');
+    await capture(page, 'Viewer, photo zoomed');
     await press(page, 'Details');
     await capture(page, 'Document, long name');
     await press(page, 'Delete');

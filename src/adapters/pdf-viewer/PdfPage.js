@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 // WKWebView refuses a canvas above 16.7 million pixels, and limits the total of all canvases.
 const MAX_CANVAS_PIXELS = 10_000_000;
@@ -25,7 +25,7 @@ function createCanvas(page, cssWidth) {
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
-  Object.assign(canvas.style, styles.canvas);
+  Object.assign(canvas.style, styles.layer);
   return { canvas, viewport };
 }
 
@@ -42,12 +42,12 @@ export function PdfPage({
   defaultAspectRatio,
   zoom,
   scrollerRef,
-  onError,
+  errorText,
 }) {
   const containerRef = useRef(null);
   const [aspectRatio, setAspectRatio] = useState(defaultAspectRatio);
   const isNearViewport = useIsNearViewport(containerRef, scrollerRef);
-  const reportError = useEffectEvent(() => onError());
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
     const container = containerRef.current;
@@ -69,13 +69,14 @@ export function PdfPage({
       await renderTask.promise;
       if (isCancelled) return;
       replaceCanvas(container, canvas);
+      setHasFailed(false);
       // Screen readers read the fallback content of a canvas.
       const { items } = await page.getTextContent();
       canvas.textContent = items.map((item) => item.str + (item.hasEOL ? '\n' : '')).join('');
     }
 
     renderPage().catch(() => {
-      if (!isCancelled) reportError();
+      if (!isCancelled) setHasFailed(true);
     });
     return () => {
       isCancelled = true;
@@ -84,11 +85,18 @@ export function PdfPage({
     };
   }, [pdfDocument, pageNumber, isNearViewport, zoom]);
 
-  return <section ref={containerRef} style={{ ...styles.page, aspectRatio }} />;
+  // The message lies under the canvas, and one damaged page does not hide the others.
+  return (
+    <section style={{ ...styles.page, aspectRatio }}>
+      {hasFailed && <p style={styles.error}>{errorText}</p>}
+      <div ref={containerRef} style={styles.layer} />
+    </section>
+  );
 }
 
 const styles = {
   // Paper is white in both themes.
   page: { position: 'relative', backgroundColor: 'white', boxShadow: '0 1px 4px rgb(0 0 0 / 25%)' },
-  canvas: { position: 'absolute', width: '100%', height: '100%' },
+  error: { position: 'absolute', margin: '2em', font: '1.25rem system-ui', color: 'black' },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
 };

@@ -15,7 +15,7 @@ function getCurrentPageNumber(scroller) {
 
 /** Runs in a WebView. Draws pages to canvases only: links and scripts in the file are inert. */
 export default function PdfPages(props) {
-  const { name, zoom, backgroundColor, onZoomChange, onPageChange, onError } = props;
+  const { name, zoom, backgroundColor, onZoomChange, onPageChange, pageErrorText } = props;
   const scrollerRef = useRef(null);
   const pageNumberRef = useRef(1);
   const loaded = usePdfDocument(props);
@@ -52,7 +52,7 @@ export default function PdfPages(props) {
             defaultAspectRatio={loaded.firstPageAspectRatio}
             zoom={zoom}
             scrollerRef={scrollerRef}
-            onError={onError}
+            errorText={pageErrorText}
           />
         ))}
       </div>

@@ -8,7 +8,7 @@ const PdfViewerHost = lazy(() =>
 /**
  * Returns a component that shows the PDF at `uri`, read through `files`.
  *
- * Props: `uri`, `name`, `password`, `zoom` (1 fits the width), `backgroundColor`,
+ * Props: `uri`, `name`, `password`, `zoom` (1 fits the width), `backgroundColor`, `pageErrorText`,
  * `onLoad(pageCount)`, `onPageChange(pageNumber)`, `onZoomChange(zoom)`, `onPasswordRequired()`,
  * `onError()`.
  */

@@ -1,11 +1,15 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { clampZoom, getZoomedOffset } from '../../utils/zoom';
 
-function getTouchDistance({ touches }) {
-  return Math.hypot(
-    touches[0].clientX - touches[1].clientX,
-    touches[0].clientY - touches[1].clientY,
-  );
+/** Returns the distance between two touches, and their midpoint within the scroller. */
+function measurePinch({ touches, currentTarget }) {
+  const [first, second] = Array.from(touches);
+  const { left, top } = currentTarget.getBoundingClientRect();
+  return {
+    distance: Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY),
+    x: (first.clientX + second.clientX) / 2 - left,
+    y: (first.clientY + second.clientY) / 2 - top,
+  };
 }
 
 /**
@@ -24,8 +28,18 @@ export function usePinchZoom({ scrollerRef, zoom, onZoomChange }) {
     const view = viewRef.current;
     const factor = displayedZoom / view.zoom;
     view.zoom = displayedZoom;
-    view.left = getZoomedOffset(view.left, scroller.clientWidth, factor);
-    view.top = getZoomedOffset(view.top, scroller.clientHeight, factor);
+    view.left = getZoomedOffset({
+      offset: view.left,
+      viewportLength: scroller.clientWidth,
+      factor,
+      focalPoint: pinchStartRef.current?.x,
+    });
+    view.top = getZoomedOffset({
+      offset: view.top,
+      viewportLength: scroller.clientHeight,
+      factor,
+      focalPoint: pinchStartRef.current?.y,
+    });
     scroller.scrollTo(view.left, view.top);
   }, [displayedZoom, scrollerRef]);
 
@@ -44,12 +58,12 @@ export function usePinchZoom({ scrollerRef, zoom, onZoomChange }) {
   const touchHandlers = {
     onTouchStart(event) {
       if (event.touches.length !== 2) return;
-      pinchStartRef.current = { distance: getTouchDistance(event), zoom: displayedZoom };
+      pinchStartRef.current = { ...measurePinch(event), zoom: displayedZoom };
     },
     onTouchMove(event) {
       const start = pinchStartRef.current;
       if (!start || event.touches.length !== 2) return;
-      setPinchZoom(clampZoom((start.zoom * getTouchDistance(event)) / start.distance));
+      setPinchZoom(clampZoom((start.zoom * measurePinch(event).distance) / start.distance));
     },
     onTouchEnd: endPinch,
     onTouchCancel: endPinch,

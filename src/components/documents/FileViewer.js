@@ -59,6 +59,7 @@ export function FileViewer({ uri, mimeType, name }) {
             {...viewerProps}
             password={attempt.password}
             backgroundColor={colors.page}
+            pageErrorText={t('documents.viewer.pageDamaged')}
             onLoad={handleLoad}
             onPageChange={setPageNumber}
             onPasswordRequired={() => setStatus('locked')}

@@ -5,10 +5,10 @@ import { Gesture, GestureDetector, ScrollView } from 'react-native-gesture-handl
 import { clampZoom, getZoomedOffset } from '../../utils/zoom';
 
 /** Props for a ScrollView that keep the reading position when its content scales. */
-function useZoomedScroll(isHorizontal, viewportLength) {
+function useZoomedScroll(axis, viewportLength, focalPointRef) {
   const ref = useRef(null);
   const contentRef = useRef({ offset: 0, length: 0 });
-  const axis = isHorizontal ? 'x' : 'y';
+  const isHorizontal = axis === 'x';
 
   return {
     ref,
@@ -21,7 +21,11 @@ function useZoomedScroll(isHorizontal, viewportLength) {
       const { offset, length: previousLength } = contentRef.current;
       const length = isHorizontal ? width : height;
       const factor = previousLength ? length / previousLength : 1;
-      contentRef.current = { offset: getZoomedOffset(offset, viewportLength, factor), length };
+      const focalPoint = focalPointRef.current?.[axis];
+      contentRef.current = {
+        offset: getZoomedOffset({ offset, viewportLength, factor, focalPoint }),
+        length,
+      };
       ref.current?.scrollTo({ [axis]: contentRef.current.offset, animated: false });
     },
   };
@@ -31,10 +35,13 @@ function useZoomedScroll(isHorizontal, viewportLength) {
 export function ImageViewer({ uri, name, zoom, onZoomChange, onLoad, onError }) {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [imageSize, setImageSize] = useState(null);
-  const verticalScroll = useZoomedScroll(false, viewport.height);
-  const horizontalScroll = useZoomedScroll(true, viewport.width);
+  const focalPointRef = useRef(null);
+  const verticalScroll = useZoomedScroll('y', viewport.height, focalPointRef);
+  const horizontalScroll = useZoomedScroll('x', viewport.width, focalPointRef);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
+    .onStart(({ focalX, focalY }) => (focalPointRef.current = { x: focalX, y: focalY }))
+    .onFinalize(() => (focalPointRef.current = null))
     .onChange(({ scaleChange }) => onZoomChange((current) => clampZoom(current * scaleChange)));
 
   function handleLoad({ source }) {

@@ -104,6 +104,7 @@ export default {
     damagedTitle: 'This file can’t be shown',
     damagedMessage:
       'It may be damaged, or in a format that this phone can’t read. Another app may be able to open it.',
+    pageDamaged: 'This page is damaged and can’t be shown.',
     passwordTitle: 'This PDF has its own password',
     passwordMessage: 'Whoever made the file chose it. It isn’t your vault password.',
     password: 'PDF password',
