@@ -5,7 +5,7 @@ import { getConflicts, resolveConflicts } from '../utils/conflicts';
 import { useDiscardGuard } from './use-discard-guard';
 import { useDraft } from './use-draft';
 import { useAdapters } from './use-runtime';
-import { useToast } from './use-toast';
+import { useToast, useToastDismissal } from './use-toast';
 
 const DATE_FIELDS = ['dateOfBirth', 'signedOn'];
 
@@ -38,6 +38,7 @@ export function useRecordEditor({ form, draftKey, saveMutation, query }) {
   const { isRestored, clearDraft } = useDraft(form, draftKey);
   const leaveScreen = useDiscardGuard(isDirty, clearDraft);
   const [conflict, setConflict] = useState(null);
+  useToastDismissal();
 
   function finishEditing() {
     clearDraft();

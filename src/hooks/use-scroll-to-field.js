@@ -4,12 +4,17 @@ import { createContext, use, useImperativeHandle, useRef } from 'react';
 export const FormScrollContext = createContext(null);
 
 /**
- * For a field that cannot take keyboard focus: scrolls to it when react-hook-form focuses its
- * error. Takes the controller's `field.ref`, and returns the ref for the field's outer View.
+ * Scrolls a field and its error into view when react-hook-form focuses it, and focuses `inputRef`
+ * if it has one. Takes the controller's `field.ref`; returns the ref for the field's outer View.
  */
-export function useScrollToField(fieldRef) {
+export function useScrollToField(fieldRef, inputRef) {
   const scrollToView = use(FormScrollContext);
   const viewRef = useRef(null);
-  useImperativeHandle(fieldRef, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+  useImperativeHandle(fieldRef, () => ({
+    focus() {
+      inputRef?.current.focus();
+      scrollToView?.(viewRef.current);
+    },
+  }));
   return viewRef;
 }

@@ -14,6 +14,7 @@ import { screenContentStyles } from './screen-content-styles';
 
 // Leaves room for the error under the focused field.
 const FIELD_CLEARANCE = 48;
+const MAX_REVEALED_FIELD_HEIGHT = 200;
 
 /**
  * A Screen whose submit button, and the `error` of the last save, stay above the keyboard.
@@ -39,9 +40,11 @@ export function FormScreen({
   const contentRef = useRef(null);
 
   const scrollToView = useCallback((view) => {
-    view.measureLayout(contentRef.current, (_x, y) =>
-      scrollViewRef.current.scrollTo({ y, animated: false }),
-    );
+    view.measureLayout(contentRef.current, (_x, top, _width, height) => {
+      // The error is at the bottom of the field, so a tall field shows only its end.
+      const y = top + Math.max(0, height - MAX_REVEALED_FIELD_HEIGHT);
+      scrollViewRef.current.scrollTo({ y, animated: false });
+    });
   }, []);
 
   return (

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useScrollToField } from '../../hooks/use-scroll-to-field';
 import { formatNumber } from '../../utils/format';
 import { countCodePoints } from '../../utils/text-limits';
 import { Field } from './Field';
@@ -41,6 +42,8 @@ export function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name, rules: { validate: validateText } });
+  const inputRef = useRef(null);
+  const viewRef = useScrollToField(ref, inputRef);
   const length = countCodePoints(value ?? '');
   const counter =
     length >= maxLength * COUNTER_THRESHOLD &&
@@ -63,9 +66,9 @@ export function TextField({
   };
 
   return (
-    <Field label={label} hint={counter || hint} errorMessage={error?.message}>
+    <Field ref={viewRef} label={label} hint={counter || hint} errorMessage={error?.message}>
       <Input
-        ref={ref}
+        ref={inputRef}
         label={label}
         accessibilityHint={error?.message ?? hint}
         hasError={Boolean(error)}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../hooks/use-runtime';
@@ -18,12 +18,15 @@ export function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
 
-  const showToast = useCallback(
-    (message) => {
-      haptics.notifySuccess();
-      AccessibilityInfo.announceForAccessibility(message);
-      setToast({ message });
-    },
+  const toastControls = useMemo(
+    () => ({
+      showToast(message) {
+        haptics.notifySuccess();
+        AccessibilityInfo.announceForAccessibility(message);
+        setToast({ message });
+      },
+      hideToast: () => setToast(null),
+    }),
     [haptics],
   );
 
@@ -34,7 +37,7 @@ export function ToastProvider({ children }) {
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={toastControls}>
       {children}
       {toast && (
         <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>

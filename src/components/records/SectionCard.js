@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingLeft: spacing.gap,
-    paddingRight: spacing.small,
+    paddingRight: spacing.tiny,
     paddingVertical: spacing.gap,
     borderRadius: radius.sectionCard,
   },

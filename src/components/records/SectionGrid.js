@@ -8,7 +8,7 @@ import { sortSections } from '../../utils/sections';
 import { SectionCard } from './SectionCard';
 
 // A card's padding and icon, and its longest word ("Documents") at a font scale of 1.
-const CARD_CHROME_WIDTH = 74;
+const CARD_CHROME_WIDTH = 68;
 const CARD_TEXT_WIDTH = 88;
 
 /** Two columns while the longest word fits in half of the screen, otherwise one. */

@@ -23,7 +23,7 @@ export default {
     profile: { title: 'Fill in your profile', subtitle: 'Name and date of birth' },
     emergencyContact: { title: 'Add an emergency contact', subtitle: 'Who a hospital should call' },
     bank: { title: 'Add your main bank account', subtitle: 'Where your bills are paid from' },
-    document: { title: 'Add a key document', subtitle: 'Your will or power of attorney' },
+    document: { title: 'Add a key document', subtitle: 'Your will, for example' },
     callList: { title: 'Say who to call', subtitle: 'The first people to tell' },
     invitation: { title: 'Invite someone you trust', subtitle: 'So your vault can be found' },
     home: { title: 'Add your home', subtitle: 'Where the deed and keys are' },
