@@ -34,8 +34,8 @@ export default function HomeScreen() {
       headerAction={!isEmpty && <SearchButton vaultId={vaultId} variant="card" color="text" />}
     >
       <EmergencyNotices />
+      {isEmpty && !content.isPending && <SharedVaultShortcuts isProminent />}
       <QueryState query={content}>
-        {isEmpty && <SharedVaultShortcuts isProminent />}
         <DraftReminders vaultId={vaultId} content={content} />
         <CompletionCard vaultId={vaultId} completion={completion} />
         <SectionGrid vaultId={vaultId} sections={SECTIONS} />
