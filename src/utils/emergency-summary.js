@@ -10,7 +10,7 @@ const KEY_CATEGORIES = ['health_care_directive', 'power_of_attorney', 'will', 't
 function getProfileFacts(profile, fields) {
   return getFilledProfileFields(profile, fields).map((field) => ({
     field,
-    value: profile[field].trim(),
+    value: profile[field],
   }));
 }
 

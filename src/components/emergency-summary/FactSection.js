@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatLongDate } from '../../utils/format';
+import { formatFieldValue } from '../../utils/field-values';
 import { DetailField } from '../common/DetailField';
 import { SummarySection } from './SummarySection';
 
@@ -14,7 +14,7 @@ export function FactSection({ title, facts }) {
         <DetailField
           key={field}
           label={t(`records.fields.${field}`)}
-          value={field === 'dateOfBirth' ? formatLongDate(value) : value}
+          value={formatFieldValue(t, field, value)}
           {...(field === 'allergies' && ALLERGY_APPEARANCE)}
         />
       ))}

@@ -150,6 +150,5 @@ export default {
     damaged: 'This message is damaged and can’t be opened.',
     missingTitle: 'This message isn’t available',
     missingMessage: 'It was made private or deleted.',
-    goBack: 'Go back',
   },
 };
