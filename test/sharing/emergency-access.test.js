@@ -50,7 +50,7 @@ test('an owner plans, two grantees report a death, access opens and the owner cl
   await screen.findByText(/^3 days.* left$/);
   await samApp.terminate();
 
-  app = await renderApp({ user: anna, location: '/shared' });
+  app = await renderApp({ user: anna });
   await press(/Sam reported Margaret’s death/);
   await press('Confirm that Margaret has died');
   await press('Yes, I confirm');

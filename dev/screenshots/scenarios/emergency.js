@@ -97,7 +97,9 @@ export const scenarios = {
     await capture(page, 'No request');
     await createAccessRequest(sam, 'death');
     await advanceDays(owner, 1);
-    await goToPath(page, '/shared');
+    await goToPath(page, '/');
+    await capture(page, 'Home, request on a shared vault');
+    await press(page, 'Shared With Me', 'tab');
     await capture(page, 'Shared With Me, request waiting');
     await press(page, 'Sam reported');
     await capture(page, 'Confirm a death');

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useScrollToField } from '../../hooks/use-scroll-to-field';
 import { spacing } from '../../theme';
 import { SECTIONS, sortSections } from '../../utils/sections';
 import { CheckRow } from '../common/CheckRow';
@@ -15,6 +16,7 @@ export function SectionsField({ control, name, label, sections = SECTIONS, requi
     name,
     rules: { validate: (value) => value.length > 0 || (requiredMessage ?? true) },
   });
+  const viewRef = useScrollToField(field.ref);
 
   function toggleSection(section, isChecked) {
     const otherSections = field.value.filter((value) => value !== section);
@@ -24,7 +26,7 @@ export function SectionsField({ control, name, label, sections = SECTIONS, requi
   // The list is taller than a screen, so an error below it would be out of view.
   return (
     <View style={styles.field}>
-      <Field label={label} errorMessage={fieldState.error?.message} />
+      <Field ref={viewRef} label={label} errorMessage={fieldState.error?.message} />
       <RowGroup role="group" aria-label={label}>
         {sections.map((section) => (
           <CheckRow
