@@ -5,7 +5,7 @@ import { Gesture, GestureDetector, ScrollView } from 'react-native-gesture-handl
 import { clampZoom, getZoomedOffset } from '../../utils/zoom';
 
 /** Props for a ScrollView that keep the reading position when its content scales. */
-function useZoomedScroll(axis, viewportLength, focalPointRef) {
+function useZoomedScroll(axis, viewportLength, focalPoint) {
   const ref = useRef(null);
   const contentRef = useRef({ offset: 0, length: 0 });
   const isHorizontal = axis === 'x';
@@ -21,7 +21,6 @@ function useZoomedScroll(axis, viewportLength, focalPointRef) {
       const { offset, length: previousLength } = contentRef.current;
       const length = isHorizontal ? width : height;
       const factor = previousLength ? length / previousLength : 1;
-      const focalPoint = focalPointRef.current?.[axis];
       contentRef.current = {
         offset: getZoomedOffset({ offset, viewportLength, factor, focalPoint }),
         length,
@@ -35,13 +34,13 @@ function useZoomedScroll(axis, viewportLength, focalPointRef) {
 export function ImageViewer({ uri, name, zoom, onZoomChange, onLoad, onError }) {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [imageSize, setImageSize] = useState(null);
-  const focalPointRef = useRef(null);
-  const verticalScroll = useZoomedScroll('y', viewport.height, focalPointRef);
-  const horizontalScroll = useZoomedScroll('x', viewport.width, focalPointRef);
+  const [focalPoint, setFocalPoint] = useState(null);
+  const verticalScroll = useZoomedScroll('y', viewport.height, focalPoint?.y);
+  const horizontalScroll = useZoomedScroll('x', viewport.width, focalPoint?.x);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onStart(({ focalX, focalY }) => (focalPointRef.current = { x: focalX, y: focalY }))
-    .onFinalize(() => (focalPointRef.current = null))
+    .onStart(({ focalX, focalY }) => setFocalPoint({ x: focalX, y: focalY }))
+    .onFinalize(() => setFocalPoint(null))
     .onChange(({ scaleChange }) => onZoomChange((current) => clampZoom(current * scaleChange)));
 
   function handleLoad({ source }) {
