@@ -5,7 +5,7 @@ const SETTINGS_KEY = 'preview-settings';
 const ACTION_TIMEOUT_MS = 20_000;
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
-export const PHONE_INSETS = { top: 47, bottom: 34 };
+const PHONE_INSETS = { top: 47, bottom: 34 };
 
 /** The entries that the preview's storage stand-ins hold after `user` has signed in. */
 function createSessionItems({ token, user }) {
