@@ -46,7 +46,7 @@ test('acceptance check 3: a 2 MB will goes from uploading to stored, and opens a
   expect(await screen.findByText('Uploading · 1 MB of 2 MB')).toBeOnTheScreen();
 
   resumeUpload();
-  expect(await screen.findByText(/^Will · 2 MB · /)).toBeOnTheScreen();
+  expect(await screen.findByText('Will · 2 MB')).toBeOnTheScreen();
 
   await app.terminate();
   await renderApp({ adapters: app.adapters, location: getDocumentsPath(app.user) });

@@ -7,36 +7,43 @@ import {
   getDocumentsRoute,
 } from '../../utils/documents';
 import { formatDate, formatFileSize, joinDetails } from '../../utils/format';
+import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { OfflineStatusLine } from './OfflineStatusLine';
 
-const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+function getListLines(t, { category, sizeBytes, signedOn, createdAt }) {
+  return [
+    joinDetails([getCategoryLabel(t, category), formatFileSize(sizeBytes)]),
+    t(signedOn ? 'documents.list.signed' : 'documents.list.added', {
+      date: formatDate(signedOn ?? createdAt),
+    }),
+  ];
+}
 
-function getSubtitle(t, { category, sizeBytes, createdAt, originalLocation }, variant) {
-  const categoryLabel = getCategoryLabel(t, category);
-  if (variant === 'summary') {
-    if (!originalLocation) return categoryLabel;
-    return `${categoryLabel}\n${t('documents.original', { location: originalLocation })}`;
-  }
-  const fileDetails = [formatFileSize(sizeBytes), formatDate(createdAt)];
-  return joinDetails([categoryLabel, ...fileDetails.map(preventWrapping)]);
+function getSummaryLines(t, { category, originalLocation }) {
+  return [
+    getCategoryLabel(t, category),
+    originalLocation && t('documents.original', { location: originalLocation }),
+  ];
 }
 
 /** A row of a RowGroup that opens the viewer. `summary` says where the paper original is. */
 export function DocumentRow({ document, variant = 'list' }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const [subtitle, detail] = (variant === 'summary' ? getSummaryLines : getListLines)(t, document);
 
   return (
     <ListRow
       icon={getDocumentIcon(document)}
       color="info"
       title={getDocumentName(t, document)}
-      subtitle={getSubtitle(t, document, variant)}
+      subtitle={subtitle}
       onPress={() =>
         router.push(getDocumentsRoute(document.vaultId, 'viewer', { id: document.id }))
       }
     >
+      {Boolean(detail) && <AppText variant="supporting">{detail}</AppText>}
       <OfflineStatusLine document={document} />
     </ListRow>
   );

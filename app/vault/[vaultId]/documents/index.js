@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../src/components/common/Badge';
 import { FloatingButton } from '../../../../src/components/common/FloatingButton';
@@ -25,7 +25,14 @@ export default function DocumentListScreen() {
   const uploads = useUploads(vaultId, 'document');
   const [sourceRequest, setSourceRequest] = useState(category ? { category } : null);
   const documents = useMemo(() => sortDocuments(query.data ?? []), [query.data]);
+  const listRef = useRef(null);
+  const newestUploadId = uploads.at(-1)?.id;
   useStoredUploadToast(uploads, documents);
+
+  // Uploads are listed first, so a new one would be out of sight in a scrolled list.
+  useEffect(() => {
+    if (newestUploadId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestUploadId]);
 
   const items = [
     ...uploads.filter((upload) => !documents.some(({ id }) => id === upload.id)),
@@ -55,6 +62,7 @@ export default function DocumentListScreen() {
           )
         }
         query={query}
+        listProps={{ ref: listRef }}
         items={items}
         renderItem={renderItem}
         emptyState={vault && <DocumentsEmptyState vault={vault} onUpload={startUpload} />}

@@ -16,9 +16,11 @@ export default {
   original: 'Original: {{location}}',
   list: {
     upload: 'Upload',
+    signed: 'Signed {{date}}',
+    added: 'Added {{date}}',
     sharedBy: 'From {{name}}’s vault',
     emptyTitle: 'No documents yet',
-    emptyMessage: 'Add your will and other important papers, as a file or with your camera.',
+    emptyMessage: 'Add your will and other papers, from a file or with your camera.',
     emptyEditorMessage: 'Add {{name}}’s important papers, as a file or with your camera.',
     emptySharedMessage: 'When {{name}} adds a document, it will appear here.',
     emptyAction: 'Upload a document',
