@@ -7,6 +7,7 @@ import { PasswordField } from '../../src/components/auth/PasswordField';
 import { FormScreen } from '../../src/components/common/FormScreen';
 import { Notice } from '../../src/components/common/Notice';
 import { useSignUp } from '../../src/hooks/use-auth';
+import { useSession } from '../../src/hooks/use-session';
 
 export default function SignUpScreen() {
   const { t } = useTranslation();
@@ -15,14 +16,15 @@ export default function SignUpScreen() {
     defaultValues: { displayLabel: '', email, password: '' },
   });
   const signUp = useSignUp();
+  const context = useSession((session) => (session.pendingInvitationToken ? 'invitee' : undefined));
   const submit = handleSubmit((fields) => signUp.mutate(fields));
 
   return (
     <FormScreen
       isModal={false}
       hasOfflineBanner={false}
-      title={t('auth.signUp.title')}
-      submitLabel={t('auth.signUp.submit')}
+      title={t('auth.signUp.title', { context })}
+      submitLabel={t('auth.signUp.submit', { context })}
       isSubmitting={signUp.isPending}
       error={signUp.error}
       onSubmit={submit}
@@ -30,7 +32,7 @@ export default function SignUpScreen() {
       <DisplayLabelField control={control} />
       <EmailField control={control} hint={t('auth.signUp.emailHint')} />
       <PasswordField isNew control={control} onSubmitEditing={submit} />
-      <Notice icon="lock-closed-outline" message={t('auth.signUp.privacy')} />
+      <Notice icon="lock-closed-outline" message={t('auth.signUp.privacy', { context })} />
     </FormScreen>
   );
 }

@@ -71,6 +71,21 @@ describe('cached content', () => {
     expect(sizes.reduce((total, size) => total + size)).toBeLessThan(MAX_TOTAL_BYTES);
   });
 
+  test('removes a grantee’s drafts when the share is narrowed', async () => {
+    const owner = await createFilledOwner();
+    const grantee = await createGrantee(owner, { level: 'full' });
+    const { adapters, runtime } = await renderApp({ user: grantee });
+    await waitForCachedEntries(adapters, owner);
+    await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
+    const draftKey = `vault/${owner.vaultId}/drafts/entry-financial`;
+    await runtime.accountStorage.write(draftKey, { title: 'Checking' });
+
+    await owner.api.put(`/shares/${grantee.share.id}`, { level: 'limited', sections: ['family'] });
+    await returnToForeground(adapters);
+
+    await waitFor(() => expect(getAccountKeys(adapters)).not.toContain(`account/${draftKey}`));
+  });
+
   test('shows a list although every cache write fails', async () => {
     const owner = await createFilledOwner();
     const adapters = createFakeAdapters();

@@ -23,7 +23,7 @@ async function signUp(email) {
   await fillField('Your name', 'Kim');
   await fillField('Email', email);
   await fillField('Password', PASSWORD);
-  await press('Create my vault');
+  await press('Create my account');
   await fillField('Code', await waitForCode(email));
   await press('Continue');
 }

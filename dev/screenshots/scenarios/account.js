@@ -105,6 +105,16 @@ export const scenarios = {
     await capture(page, 'Two-step, on');
   },
 
+  async 'devices that do not load'({ openApp, capture }) {
+    const user = await createUser();
+    const fault = { route: '/me/sessions', token: user.token };
+    await devApi.post('/dev/faults', { ...fault, status: 503 });
+    const page = await openApp({ user, path: '/settings/devices' });
+    await capture(page, 'Devices, error');
+    await setOffline(page, true);
+    await capture(page, 'Devices, offline');
+  },
+
   async 'lock and session end'({ openApp, capture }) {
     const user = await createUser();
     const page = await openApp({ user, settings: { biometrics: 'reject' } });

@@ -17,7 +17,7 @@ export default {
   },
   displayLabel: {
     label: 'Your name',
-    hint: 'The people you invite will see this, such as Margaret or Mom.',
+    hint: 'What your family sees, such as Margaret or Mom.',
     required: 'Enter your name.',
   },
   signIn: {
@@ -28,9 +28,12 @@ export default {
   },
   signUp: {
     title: 'Create your vault',
+    title_invitee: 'Create your account',
     submit: 'Create my vault',
+    submit_invitee: 'Create my account',
     emailHint: 'If someone invited you, use the email that they wrote to.',
     privacy: 'Your vault starts out private. You decide who sees what.',
+    privacy_invitee: 'Your invitation opens as soon as you’ve confirmed your email.',
   },
   forgotPassword: {
     title: 'Forgot your password?',
