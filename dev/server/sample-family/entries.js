@@ -100,7 +100,7 @@ const DIGITAL_ENTRIES = [
   {
     type: 'email_account',
     title: 'Personal email',
-    accountRef: 'margaret@example.test',
+    institution: 'margaret@example.test',
     notes: 'Every bill and statement comes here. Keep it open for a year.',
   },
   {

@@ -37,3 +37,7 @@ test('numbers names that differ only in normalization form', () => {
 test('shortens a long name between characters', () => {
   assert.deepEqual(allocateNames(`a${'📄'.repeat(200)}`), [`a${'📄'.repeat(24)}.pdf`]);
 });
+
+test('keeps a numbered name distinct from a name that was typed with that number', () => {
+  assert.equal(new Set(allocateNames('Will (2)', 'Will', 'Will', 'Will (2)')).size, 4);
+});

@@ -22,23 +22,26 @@ function splitExtension(name, extensions) {
     : { stem: name, extension: extensions[0] };
 }
 
+// Both systems ignore case, and macOS also ignores the normalization form.
+function toComparisonKey(path) {
+  return path.toLowerCase().toUpperCase().normalize('NFD');
+}
+
 /** Allocates ZIP entry paths that are valid, and distinct, on Windows and macOS. */
 export class ArchivePathAllocator {
-  #comparisonKeys = new Set();
+  #useCountByKey = new Map();
 
   /** The path ends in one of `extensions`, the first unless `name` already has another. */
   allocatePath(directory, name, extensions) {
     const { stem, extension } = splitExtension(name, extensions);
-    const safeStem = toSafeStem(stem);
-    for (let counter = 1; ; counter += 1) {
-      const suffix = counter === 1 ? '' : ` (${counter})`;
-      const path = `${directory}/${safeStem}${suffix}.${extension}`;
-      // Both systems ignore case, and macOS also ignores the normalization form.
-      const comparisonKey = path.toLowerCase().toUpperCase().normalize('NFD');
-      if (!this.#comparisonKeys.has(comparisonKey)) {
-        this.#comparisonKeys.add(comparisonKey);
-        return path;
-      }
-    }
+    return this.#allocateUniquePath(`${directory}/${toSafeStem(stem)}`, extension);
+  }
+
+  #allocateUniquePath(basePath, extension) {
+    const path = `${basePath}.${extension}`;
+    const key = toComparisonKey(path);
+    const useCount = (this.#useCountByKey.get(key) ?? 0) + 1;
+    this.#useCountByKey.set(key, useCount);
+    return useCount === 1 ? path : this.#allocateUniquePath(`${basePath} (${useCount})`, extension);
   }
 }

@@ -13,13 +13,15 @@ const ROW_GAP = 3;
 const BLOCK_PADDING = 11;
 const CHAPTER_HEADING_HEIGHT = 100;
 const MIN_BLOCK_HEIGHT = 130;
+const RECORDS_PER_HEARTBEAT = 50;
 
-/** One rendering of the document. `layout` holds what the previous rendering measured. */
+/** One rendering of the document. */
 class PdfExportRenderer {
   chapterPageNumbers = [];
 
-  constructor(snapshot, options, layout) {
-    Object.assign(this, { snapshot, options, layout });
+  constructor(snapshot, options) {
+    this.snapshot = snapshot;
+    this.options = options;
     this.writer = new PdfWriter(`Family Legacy Vault: ${getOwnerName(snapshot)}`);
   }
 
@@ -115,8 +117,10 @@ class PdfExportRenderer {
     }
   }
 
-  async *generateChunks() {
-    const { writer, snapshot, options, layout } = this;
+  /** `layout` holds what the previous rendering measured. */
+  async *generateChunks(layout) {
+    this.layout = layout;
+    const { writer, snapshot, options } = this;
     const chapters = buildChapters(snapshot, options);
     writeCover(writer, snapshot, options, layout);
     if (chapters.length > 0) {
@@ -131,17 +135,18 @@ class PdfExportRenderer {
   }
 }
 
-// The cover, contents and footers depend on later pages, so a first rendering measures them.
+// The cover, contents and footers depend on later pages, so a draft rendering measures them.
 async function* generatePdfExport(snapshot, options) {
-  const draft = new PdfExportRenderer(snapshot, options, { pageCount: 0, chapterPageNumbers: [] });
-  await Readable.from(draft.generateChunks()).forEach(() => {});
+  const draft = new PdfExportRenderer(snapshot, options);
+  const final = new PdfExportRenderer(snapshot, options);
+  const draftChunks = draft.generateChunks({ pageCount: 0, chapterPageNumbers: [] });
+  for (let index = 0; !(await draftChunks.next()).done; index += 1) {
+    // The app abandons a download that makes no progress, and a large draft takes seconds.
+    if (index % RECORDS_PER_HEARTBEAT === 0) yield final.writer.createHeartbeatChunk();
+  }
   const { pageCount, chapterPageNumbers, writer } = draft;
-  const layout = {
-    pageCount,
-    chapterPageNumbers,
-    hasReplacedCharacters: writer.hasReplacedCharacters,
-  };
-  yield* new PdfExportRenderer(snapshot, options, layout).generateChunks();
+  const { hasReplacedCharacters } = writer;
+  yield* final.generateChunks({ pageCount, chapterPageNumbers, hasReplacedCharacters });
 }
 
 /** @param {{revealAccountNumbers: boolean, timeZone: string}} options */

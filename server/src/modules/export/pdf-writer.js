@@ -74,6 +74,12 @@ export class PdfWriter {
     this.writeText(text.replace(/\s+/g, ' '), style, { ...options, height, ellipsis: true });
   }
 
+  /** Returns the pending bytes, which end in an empty object that no page refers to. */
+  createHeartbeatChunk() {
+    this.pdf.ref({}).end();
+    return this.pdf.read();
+  }
+
   drawRule(y = this.y, color = COLORS.rule, thickness = 0.5) {
     this.pdf
       .moveTo(PAGE.left, y)

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import http from 'node:http';
-import { MAX_FILE_BYTES } from '../../src/modules/files/multipart-upload.js';
-import { createDeployment } from '../../test/support/deployment.js';
-import { connectUser } from '../../test/support/http-client.js';
-import { createPdfBytes } from '../../test/support/sample-files.js';
-import { createDocument } from '../../test/support/uploads.js';
+import { MAX_FILE_BYTES } from '../src/modules/files/multipart-upload.js';
+import { createDeployment } from '../test/support/deployment.js';
+import { connectUser } from '../test/support/http-client.js';
+import { createPdfBytes } from '../test/support/sample-files.js';
+import { createDocument } from '../test/support/uploads.js';
 
 const MEGABYTE = 1024 ** 2;
 const MAX_ADDED_MEGABYTES = 150;
