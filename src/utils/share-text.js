@@ -2,6 +2,8 @@ import { getFurtherSections } from './emergency-plan';
 import { formatList, joinDetails } from './format';
 import { SECTIONS, sortSections } from './sections';
 
+const SUMMARY_TOPIC_SECTIONS = ['if_something_happens', 'profile', 'documents'];
+
 export function formatSections(t, sections) {
   return formatList(
     t,
@@ -45,4 +47,12 @@ export function formatPlanRole(t, share) {
     furtherSections.length > 0 &&
       t('emergency.plan.opens', { sections: formatSections(t, furtherSections) }),
   ]);
+}
+
+/** Describes the emergency summary by the topics that the grantee of `vault` can read. */
+export function formatSummaryTopics(t, vault) {
+  const sections = SUMMARY_TOPIC_SECTIONS.filter((section) => vault.sections.includes(section));
+  if (sections.length === 0) return t('sharing.vault.startHereEmptyHint');
+  const topics = sections.map((section) => t(`sharing.vault.topics.${section}`));
+  return t('sharing.vault.startHereHint', { topics: formatList(t, topics) });
 }

@@ -2,6 +2,7 @@ import { i18n } from '../../src/i18n';
 import { getAccessPreview } from '../../src/utils/access-preview';
 import { getPlanStatus } from '../../src/utils/emergency-plan';
 import { getInviteEmailError, getShareFields } from '../../src/utils/share-form';
+import { formatSummaryTopics } from '../../src/utils/share-text';
 import { getSectionAudience, getShareStatus } from '../../src/utils/shares';
 
 function buildShare(fields) {
@@ -28,6 +29,17 @@ test.each([
   [{ status: 'accepted', emailStatus: 'failed' }, 'accepted'],
 ])('getShareStatus maps %j to %s', (fields, expectedStatus) => {
   expect(getShareStatus(buildShare(fields))).toBe(expectedStatus);
+});
+
+test.each([
+  [
+    ['profile', 'documents', 'if_something_happens'],
+    'Find who to call, medical facts and key documents',
+  ],
+  [['documents'], 'Find key documents'],
+  [['assets'], 'What to do first'],
+])('formatSummaryTopics describes %j as "%s"', (sections, expectedText) => {
+  expect(formatSummaryTopics(i18n.t, { sections })).toBe(expectedText);
 });
 
 describe('getSectionAudience', () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveRequests } from '../../hooks/use-access-requests';
 import { useMessages } from '../../hooks/use-messages';
 import { isConnectionError } from '../../utils/api-error';
+import { formatSummaryTopics } from '../../utils/share-text';
 import { Badge } from '../common/Badge';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
@@ -42,7 +43,7 @@ export function SharedVaultHome({ vault }) {
       {hasSections && (
         <SummaryCard
           title={t('sharing.vault.startHere')}
-          message={t('sharing.vault.startHereHint')}
+          message={formatSummaryTopics(t, vault)}
           onPress={() => router.navigate(`/vault/${vault.id}/emergency-summary`)}
         />
       )}
