@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { ListScreen } from '../../src/components/common/ListScreen';
+import { Notice } from '../../src/components/common/Notice';
 import { SectionHeading } from '../../src/components/common/SectionHeading';
 import { UploadRow } from '../../src/components/documents/UploadRow';
 import { MessageCard } from '../../src/components/messages/MessageCard';
 import { NewMessageCards } from '../../src/components/messages/NewMessageCards';
 import { ReceivedMessages } from '../../src/components/messages/ReceivedMessages';
+import { useIsOnline } from '../../src/hooks/use-connection';
 import { useHasMessages, useMessages } from '../../src/hooks/use-messages';
 import { useRefreshOnFocus } from '../../src/hooks/use-refresh';
 import { useCurrentUser } from '../../src/hooks/use-session';
@@ -21,6 +23,7 @@ export default function MessagesScreen() {
   const messagesQuery = useMessages(vaultId);
   const sharesQuery = useShares();
   const uploads = useUploads(vaultId, 'recording');
+  const isOnline = useIsOnline();
   useRefreshOnFocus();
 
   const sharedVaults = vaults.filter(({ id, status }) => id !== vaultId && status === 'active');
@@ -45,6 +48,13 @@ export default function MessagesScreen() {
               heading={t('messages.received.headingFrom', { name: vault.ownerLabel })}
             />
           ))}
+          {!isOnline && sharedVaults.length > 0 && !hasReceivedMessages && (
+            <Notice
+              icon="mail-outline"
+              color="neutral"
+              message={t('sharing.vault.messagesUnavailable')}
+            />
+          )}
           {messages.length + uploads.length > 0 && (
             <SectionHeading title={t('messages.list.heading')} />
           )}

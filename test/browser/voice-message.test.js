@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createGrantee, createUser } from '../support/api.js';
+import { createGrantee, createUser, devApi } from '../support/api.js';
 import {
   fillField,
   getControl,
@@ -62,12 +62,26 @@ test('the recipient plays a recording to its end', async () => {
   const page = await openApp(browser, { user: grantee, path: `/vault/${owner.vaultId}` });
 
   await press(page, 'Play Lullaby');
-  await getControl(page, 'Pause').waitFor();
+  const durationText = `${message.durationSec} seconds`;
+  await page.getByRole('timer', { name: `${durationText} of ${durationText}` }).waitFor();
   await getControl(page, /^Play$/).waitFor();
 
-  const { durationSec } = message;
-  assert.equal(
-    await page.getByRole('timer').getAttribute('aria-label'),
-    `${durationSec} seconds of ${durationSec} seconds`,
-  );
+  assert.equal(await page.getByRole('alert').count(), 0);
+});
+
+test('dragging the slider seeks', async () => {
+  const { anna } = await devApi.post('/dev/sample-family', {});
+  const page = await openApp(browser, { user: anna, path: '/messages' });
+  await press(page, /^Grandma’s lullaby/);
+  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+
+  await page.mouse.move(x + 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.525, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+
+  await page.getByRole('timer', { name: '10 seconds of 20 seconds' }).waitFor();
+  await press(page, 'Play');
+  await waitForText(page, /^0:1[1-9]$/);
+  assert.match(await page.getByRole('timer').innerText(), /^0:(1\d|20)/);
 });

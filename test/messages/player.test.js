@@ -48,6 +48,15 @@ test('seeking changes the elapsed time', async () => {
   expect(screen.getByText('0:12')).toBeOnTheScreen();
 });
 
+test('a screen reader seeks without a drag', async () => {
+  await openReceivedMessage();
+
+  const slider = screen.getByLabelText('Position in the recording');
+  await act(async () => fireEvent(slider, 'valueChange', 2));
+
+  expect(screen.getByText('0:02')).toBeOnTheScreen();
+});
+
 test('closing the player deletes the downloaded file', async () => {
   const { adapters } = await openReceivedMessage();
 

@@ -24,7 +24,6 @@ export const scenarios = {
     await press(page, 'Deliver after my death', 'switch');
     await capture(page, 'Letter, no one to deliver it', FULL_HEIGHT);
     await setOffline(page, true);
-    await press(page, 'Save as private');
     await capture(page, 'Letter, offline');
     await press(page, 'Finish later');
     await capture(page, 'Messages, with a draft');

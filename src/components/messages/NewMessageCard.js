@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/use-font-scale';
 import { useHasDraft } from '../../hooks/use-has-draft';
 import { getMessageDraftKey, getNewMessageRoute } from '../../utils/messages';
 import { AppText } from '../common/AppText';
@@ -11,6 +12,7 @@ const ICONS = { letter: 'create-outline', voice: 'mic-outline' };
 export function NewMessageCard({ vaultId, kind, style }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const hasDraft = useHasDraft(getMessageDraftKey(vaultId, kind));
   const label = t(`messages.list.${hasDraft ? 'continue' : 'create'}.${kind}`);
 
@@ -20,8 +22,10 @@ export function NewMessageCard({ vaultId, kind, style }) {
       onPress={() => router.navigate(getNewMessageRoute(vaultId, kind))}
       style={style}
     >
-      <IconTile icon={ICONS[kind]} />
-      <AppText variant="bodyStrong">{label}</AppText>
+      {!isLargeText && <IconTile icon={ICONS[kind]} />}
+      <AppText variant="bodyStrong" color={isLargeText ? 'accent' : 'text'}>
+        {label}
+      </AppText>
     </Card>
   );
 }

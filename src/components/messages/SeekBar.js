@@ -19,6 +19,12 @@ export function SeekBar({ positionSec, durationSec, onSeek }) {
     limit: formatSpokenDuration(t, durationSec),
   });
 
+  // A screen reader changes the value without a drag.
+  function handleValueChange(value) {
+    if (drag) setDrag((state) => state && { ...state, positionSec: value });
+    else onSeek(value);
+  }
+
   async function finishDrag(targetSec) {
     await onSeek(targetSec);
     setDrag(null);
@@ -36,7 +42,7 @@ export function SeekBar({ positionSec, durationSec, onSeek }) {
         maximumTrackTintColor={colors.inputBorder}
         thumbTintColor={colors.accent}
         onSlidingStart={() => setDrag({ startSec: positionSec, positionSec })}
-        onValueChange={(value) => setDrag((state) => state && { ...state, positionSec: value })}
+        onValueChange={handleValueChange}
         onSlidingComplete={finishDrag}
         style={styles.slider}
       />

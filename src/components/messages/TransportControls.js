@@ -3,18 +3,17 @@ import { useIsLargeText } from '../../hooks/use-font-scale';
 import { spacing } from '../../theme';
 import { TransportButton } from './TransportButton';
 
-/** Each prop holds a TransportButton's props. Large text stacks the buttons, primary first. */
+/** Each prop holds a TransportButton's props. Large text stacks them in order of importance. */
 export function TransportControls({ primary, leading, trailing }) {
   const isLargeText = useIsLargeText();
-  const primaryButton = <TransportButton isPrimary {...primary} />;
+  const primaryButton = <TransportButton key="primary" isPrimary {...primary} />;
+  const leadingButton = leading && <TransportButton key="leading" {...leading} />;
+  const trailingButton = trailing && <TransportButton key="trailing" {...trailing} />;
 
-  return (
-    <View style={isLargeText ? styles.column : styles.row}>
-      {isLargeText && primaryButton}
-      {leading && <TransportButton {...leading} />}
-      {!isLargeText && primaryButton}
-      {trailing && <TransportButton {...trailing} />}
-    </View>
+  return isLargeText ? (
+    <View style={styles.column}>{[primaryButton, trailingButton, leadingButton]}</View>
+  ) : (
+    <View style={styles.row}>{[leadingButton, primaryButton, trailingButton]}</View>
   );
 }
 

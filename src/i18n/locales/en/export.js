@@ -30,12 +30,12 @@ export default {
   revealAccountNumbersDescription: 'Otherwise the binder shows only the last digits.',
   privacy: {
     pdf: 'Anyone who has this file can read it. Keep it somewhere safe.',
-    zip: 'Anyone who has this file can read it, and its records include full account numbers. Keep it somewhere safe.',
+    zip: 'Anyone who has this file can read all of it, including personal messages and full account numbers. Keep it somewhere safe.',
     access_summary: 'This page has nothing secret on it.',
   },
   folderHint: 'Next, your phone asks where to put it.',
   preparing: 'Preparing your copy…',
   progress: '{{size}} so far. Please keep the app open.',
   savedTitle: 'Your copy is saved',
-  savedMessage: '“{{fileName}}” is in the folder you chose. Open it from your Files app.',
+  savedMessage: '“{{fileName}}” is in the folder you chose.',
 };
