@@ -6,10 +6,7 @@ export async function listDocuments(apiClient, vaultId) {
 
 /** @returns {Promise<import('./api-types').Document>} */
 export async function updateDocument(apiClient, document) {
-  const response = await apiClient.put(`/documents/${document.id}`, {
-    ...document,
-    signedOn: document.signedOn || null,
-  });
+  const response = await apiClient.put(`/documents/${document.id}`, document);
   return response.data;
 }
 

@@ -11,18 +11,13 @@ export function EditDocumentForm({ document, documentsQuery }) {
   const form = useRecordForm(document, FORM_FIELDS);
   const saveMutation = useUpdateDocument(document.vaultId);
 
-  async function fetchLatestRecord() {
-    const { data } = await documentsQuery.refetch();
-    return data?.find(({ id }) => id === document.id);
-  }
-
   return (
     <RecordEditor
       title={t('documents.form.editTitle')}
       form={form}
       draftKey={`vault/${document.vaultId}/documents/drafts/${document.id}`}
       saveMutation={saveMutation}
-      fetchLatestRecord={fetchLatestRecord}
+      query={documentsQuery}
       getFieldLabel={(field) => t(`documents.fields.${field}`)}
     >
       <DocumentFields control={form.control} />
