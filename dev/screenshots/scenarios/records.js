@@ -58,6 +58,8 @@ export const scenarios = {
     await capture(granteePage, 'Section, read-only and offline');
     await press(granteePage, /^Green station wagon/);
     await capture(granteePage, 'Entry, read-only');
+    await goToPath(granteePage, `/vault/${margaret.user.vaultId}/profile/form`);
+    await capture(granteePage, 'Form, not allowed');
   },
 
   async conflict({ openApp, capture }) {
@@ -100,6 +102,17 @@ export const scenarios = {
     await capture(page, 'Entry, damaged');
     await goToPath(page, `/vault/${owner.vaultId}/entries/deleted`);
     await capture(page, 'Entry, missing');
+  },
+
+  async 'full vault'({ openApp, capture }) {
+    const owner = await createUser('Margaret');
+    const json = Array(2000).fill(await createEntry(owner));
+    const page = await openApp({ user: owner });
+    await page.route('**/vaults/*/entries', async (route) =>
+      route.fulfill({ response: await route.fetch(), json }),
+    );
+    await goToPath(page, `/vault/${owner.vaultId}/entries/form?section=assets`);
+    await capture(page, 'Entry form, vault full');
   },
 
   async search({ openApp, capture }) {

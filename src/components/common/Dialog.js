@@ -33,13 +33,13 @@ export function Dialog({
   const buttonStyle = !isStacked && styles.rowButton;
   return (
     <ModalOverlay justifyContent="center" label={title} onClose={onCancel}>
-      <Card style={styles.dialog}>
+      <Card style={[styles.dialog, isLargeText && styles.narrowPadding]}>
         {icon && !isLargeText && (
           <View style={styles.icon}>
             <IconTile isRound icon={icon} color={color} size={sizes.control} />
           </View>
         )}
-        <AppText role="heading" variant="header" align="center">
+        <AppText role="heading" variant={isLargeText ? 'bodyStrong' : 'header'} align="center">
           {title}
         </AppText>
         {Boolean(message) && (
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     padding: spacing.large,
     borderRadius: radius.pill,
   },
+  narrowPadding: { padding: spacing.gutter },
   icon: { alignItems: 'center' },
   buttons: { flexDirection: 'row', gap: spacing.gap, marginTop: spacing.tiny },
   stackedButtons: { flexDirection: 'column-reverse' },

@@ -2,18 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/use-font-scale';
 import { spacing } from '../../theme';
 import { AppText } from './AppText';
+import { Avatar } from './Avatar';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 /**
  * A row of a RowGroup. `badge` is part of the row's button, whereas `trailing` is a control of its
- * own. With large text the icon is left out, and both move below the text.
+ * own. With large text the icon is left out, and both move below the text. `position` numbers
+ * the row.
  */
 export function ListRow({
   icon,
   color,
-  leading,
+  position,
+  leading = position ? <Avatar text={position} color="accent" size={44} /> : undefined,
   title,
   titleColor,
   subtitle,
@@ -38,7 +41,7 @@ export function ListRow({
         {!isLargeText && (leading ?? (icon && <IconTile icon={icon} color={color} />))}
         <View style={styles.fill}>
           <AppText variant="bodyStrong" color={titleColor}>
-            {title}
+            {isLargeText && position ? `${position}. ${title}` : title}
           </AppText>
           {Boolean(subtitle) && (
             <AppText variant="supporting" color={subtitleColor}>

@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(labelKey)}
             onPress={() => selectTab(route)}
-            style={styles.tab}
+            style={[styles.tab, index === state.routes.length - 1 && styles.wrappingTab]}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={26} />
             <AppText
@@ -74,7 +74,9 @@ const styles = StyleSheet.create({
     minWidth: sizes.target,
     minHeight: sizes.control,
     alignItems: 'center',
+    paddingHorizontal: spacing.tiny,
     paddingTop: spacing.small,
     paddingBottom: spacing.tiny,
   },
+  wrappingTab: { flexShrink: 1 },
 });

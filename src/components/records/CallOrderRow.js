@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { getContactRoleText } from '../../utils/contacts';
-import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
@@ -12,7 +11,7 @@ export function CallOrderRow({ contact, index, isLast, onMove }) {
   return (
     <RowGroup>
       <ListRow
-        leading={<Avatar text={index + 1} color="accent" size={44} />}
+        position={index + 1}
         title={name}
         subtitle={!contact.isDamaged && getContactRoleText(t, contact)}
         trailing={

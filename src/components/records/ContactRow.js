@@ -17,9 +17,8 @@ export function ContactRow({ contact, position }) {
   if (contact.isDamaged) return <DamagedRow onPress={openContact} />;
   return (
     <ListRow
-      leading={
-        <Avatar name={contact.name} text={position} color={position && 'accent'} size={44} />
-      }
+      position={position}
+      leading={position ? undefined : <Avatar name={contact.name} size={44} />}
       title={contact.name}
       subtitle={getContactRoleText(t, contact)}
       trailing={

@@ -198,7 +198,7 @@ export default {
   search: {
     title: 'Search',
     label: 'Search this vault',
-    placeholder: 'A name, a bank, a place…',
+    placeholder: 'Name or word',
     clear: 'Clear search',
     promptTitle: 'What are you looking for?',
     promptMessage: 'Search titles, names, notes and documents. It works without a connection too.',
