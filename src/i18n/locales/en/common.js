@@ -2,7 +2,6 @@ export default {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
-  close: 'Close',
   copied: 'Copied',
   delete: 'Delete',
   deleteNamed: 'Delete {{name}}',

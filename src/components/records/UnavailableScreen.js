@@ -1,1 +1,0 @@
-export { FallbackScreen as UnavailableScreen } from '../common/FallbackScreen';
