@@ -1,6 +1,4 @@
-function normalizeValue(value) {
-  return String(value ?? '').trim();
-}
+import { isSameValue } from '../utils/conflicts';
 
 /**
  * Creates a record that has no `version`, and updates one that has.
@@ -11,8 +9,8 @@ export async function saveRecord(record, { create, update }) {
   if (record.version !== undefined) return update(record);
 
   const storedRecord = await create(record);
-  const hasSameContent = Object.keys(record).every(
-    (field) => normalizeValue(record[field]) === normalizeValue(storedRecord[field]),
+  const hasSameContent = Object.keys(record).every((field) =>
+    isSameValue(record[field], storedRecord[field]),
   );
   return hasSameContent ? storedRecord : update({ ...record, version: storedRecord.version });
 }

@@ -1,5 +1,6 @@
-function isSameValue(first, second) {
-  return (first ?? '').trim() === (second ?? '').trim();
+/** Ignores what the server changes when it saves: it trims text and stores a blank as null. */
+export function isSameValue(first, second) {
+  return String(first ?? '').trim() === String(second ?? '').trim();
 }
 
 /**

@@ -15,12 +15,12 @@ export function EmptyState({ icon, color, title, message, actionLabel, onAction,
         role="heading"
         variant={isLargeText ? 'header' : 'title'}
         align="center"
-        style={styles.spaced}
+        style={[styles.text, styles.spaced]}
       >
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="supporting" align="center">
+        <AppText color="supporting" align="center" style={styles.text}>
           {message}
         </AppText>
       )}
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.large,
   },
   inset: { paddingHorizontal: spacing.gutter },
+  text: { maxWidth: '100%' },
   spaced: { marginTop: spacing.small },
   button: { marginTop: spacing.small, minWidth: 200, maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useInvitations } from '../../hooks/use-invitations';
 import { useVaults } from '../../hooks/use-vaults';
+import { formatSummaryTopics } from '../../utils/share-text';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
@@ -20,26 +21,29 @@ export function SharedVaultShortcuts({ isProminent = false }) {
   const pendingInvitations = invitations.filter(({ status }) => status === 'pending');
   const links = vaults
     .filter(({ status, level }) => status === 'active' && level !== 'owner')
-    .map(({ id, ownerLabel, sections }) => ({
-      id,
-      ownerLabel,
-      title: t('home.shared.title', { name: ownerLabel }),
-      hasSummary: sections.length > 0,
-      open: () => router.navigate(`/vault/${id}${sections.length > 0 ? '/emergency-summary' : ''}`),
+    .map((vault) => ({
+      id: vault.id,
+      ownerLabel: vault.ownerLabel,
+      title: t('home.shared.title', { name: vault.ownerLabel }),
+      topics: vault.sections.length > 0 && formatSummaryTopics(t, vault),
+      open: () =>
+        router.navigate(
+          `/vault/${vault.id}${vault.sections.length > 0 ? '/emergency-summary' : ''}`,
+        ),
     }));
 
   if (links.length + pendingInvitations.length === 0) return null;
-  const cardLinks = links.filter(({ hasSummary }) => isProminent && hasSummary);
+  const cardLinks = links.filter(({ topics }) => isProminent && topics);
   const rowLinks = links.filter((link) => !cardLinks.includes(link));
   return (
     <>
       <SectionHeading title={t('home.shared.heading')} />
-      {cardLinks.map(({ id, title, open }) => (
+      {cardLinks.map(({ id, title, topics, open }) => (
         <SummaryCard
           key={id}
           overline={title}
           title={t('home.shared.startHere')}
-          message={t('home.shared.summary')}
+          message={topics}
           onPress={open}
         />
       ))}
@@ -53,12 +57,12 @@ export function SharedVaultShortcuts({ isProminent = false }) {
             onPress={() => router.navigate(`/invitation?shareId=${shareId}`)}
           />
         ))}
-        {rowLinks.map(({ id, ownerLabel, title, hasSummary, open }) => (
+        {rowLinks.map(({ id, ownerLabel, title, topics, open }) => (
           <ListRow
             key={id}
             leading={<Avatar name={ownerLabel} size={44} />}
             title={title}
-            subtitle={t(hasSummary ? 'home.shared.rowSummary' : 'home.shared.open')}
+            subtitle={topics || t('home.shared.open')}
             onPress={open}
           />
         ))}

@@ -11,8 +11,6 @@ export default {
     heading: 'Shared with you',
     title: '{{name}}’s vault',
     startHere: 'Start here',
-    summary: 'Who to call, medical facts and key documents',
-    rowSummary: 'Start here: who to call and medical facts',
     open: 'See what is shared with you',
     invitationTitle: '{{name}} invited you',
     invitationSubtitle: 'Open the invitation to answer',
