@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createLetter } from '../sharing/support';
-import { createGrantee, createUser } from '../support/api';
+import { advanceDays, createAccessRequest, createLetter } from '../sharing/support';
+import { createEmail, createGrantee, createUser } from '../support/api';
 import { fillField, press, renderApp, setConnected } from '../support/render-app';
 import { listMessages, setMessageStatus } from './support';
 
@@ -112,6 +112,33 @@ test('adding a recipient to a released letter asks for confirmation by name', as
   await press('Save');
 
   expect(await screen.findByText('Release “Thank you” to David?')).toBeOnTheScreen();
+});
+
+test('inviting someone from the editor returns to the letter', async () => {
+  await writeLetter(await createUser(), 'Dear Sam');
+
+  await press('Invite someone');
+  await fillField('Their email', createEmail('Sam'));
+  await fillField('What you call them', 'Sam');
+  await press('Family', 'checkbox');
+  await press('Send invitation');
+  await press('Yes, send it');
+
+  expect(await screen.findByRole('checkbox', { name: 'Sam' })).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Dear Sam')).toBeOnTheScreen();
+});
+
+test('making a delivered letter private says that delivery after death is off', async () => {
+  const owner = await createUser();
+  const grantee = await createGrantee(owner, { canRequestAccess: true });
+  await createLetter(owner, grantee.share, { title: 'Goodbye', releaseOnDeath: true });
+  await createAccessRequest(grantee, 'death');
+  await advanceDays(owner, 40);
+  await renderApp({ user: owner, location: '/messages' });
+
+  await press('Release Goodbye', 'switch');
+
+  expect(await screen.findByText(/“Deliver after my death” is now off/)).toBeOnTheScreen();
 });
 
 test('a stale save keeps the typed text and can replace the other version', async () => {
