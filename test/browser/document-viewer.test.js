@@ -60,6 +60,20 @@ test('draws a black-and-white scan', async () => {
   assert.ok(Math.abs(inkRatio - 0.5) < 0.05, `inkRatio is ${inkRatio}`);
 });
 
+test('draws text in a WebView without the built-ins of iOS 17.4', async () => {
+  const user = await createUser();
+  await createDocument(user, { bytes: await createTextPdf(), category: 'other', fileName: 'Deed' });
+  const page = await openApp(browser, { user, path: getDocumentsPath(user) });
+  await page.evaluate(() => {
+    delete Promise.withResolvers;
+    delete ArrayBuffer.prototype.transferToFixedLength;
+  });
+
+  await press(page, 'Deed');
+
+  assert.ok((await getPageInkRatio(page, 1)) > 0);
+});
+
 test('asks again after a wrong password, and opens with the right one', async () => {
   const page = await openViewer(await createTextPdf({ password: 'alder lane' }));
   await fillField(page, 'PDF password', 'elder lane');

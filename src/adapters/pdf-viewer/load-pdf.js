@@ -1,3 +1,4 @@
+import './polyfills';
 import { toByteArray } from 'base64-js';
 import { getDocument, PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // Registers globalThis.pdfjsWorker: a page loaded from file:// cannot start a Worker.
