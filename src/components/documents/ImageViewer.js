@@ -61,7 +61,9 @@ export function ImageViewer({ uri, name, zoom, onZoomChange, onLoad, onError }) 
               source={{ uri }}
               // The disk cache would keep a plaintext copy after the viewer closes.
               cachePolicy="none"
-              contentFit="contain"
+              // The view has the image's proportions. With "contain" Android decodes again at each
+              // size, and above the 100 MB at which drawing a bitmap crashes.
+              contentFit="fill"
               style={{ width: width * scale, height: height * scale }}
               onLoad={handleLoad}
               onError={onError}
