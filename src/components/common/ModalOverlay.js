@@ -4,8 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLocked } from '../../hooks/use-app-lock';
 import { useIsAppActive } from '../../hooks/use-is-app-active';
+import { usePresentationRetry } from '../../hooks/use-presentation-retry';
 import { useTheme } from '../../hooks/use-theme';
 import { spacing } from '../../theme';
+
+// By default an iPhone turns the whole app upright for a Modal.
+const ORIENTATIONS = ['portrait', 'landscape'];
 
 /** The backdrop of a dialog or sheet. It scrolls when large text or the keyboard needs that. */
 export function ModalOverlay({ justifyContent, label, onClose, children }) {
@@ -16,20 +20,25 @@ export function ModalOverlay({ justifyContent, label, onClose, children }) {
   // A Modal is its own window: neither the lock screen nor the app switcher's blur covers it.
   const isLocked = useIsLocked();
   const isAppActive = useIsAppActive();
+  const presentation = usePresentationRetry();
   return (
     <Modal
+      key={presentation.key}
       visible={!isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
       animationType={isAnimated ? 'fade' : 'none'}
+      supportedOrientations={ORIENTATIONS}
+      onShow={presentation.onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
+        onLayout={presentation.onLayout}
         style={[
           styles.backdrop,
           !isAppActive && styles.concealed,
@@ -45,6 +54,8 @@ export function ModalOverlay({ justifyContent, label, onClose, children }) {
               justifyContent,
               paddingTop: insets.top + spacing.gutter,
               paddingBottom: insets.bottom + spacing.gutter,
+              paddingLeft: insets.left + spacing.gutter,
+              paddingRight: insets.right + spacing.gutter,
             },
           ]}
         >
@@ -64,5 +75,5 @@ export function ModalOverlay({ justifyContent, label, onClose, children }) {
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
   concealed: { opacity: 0 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1 },
 });

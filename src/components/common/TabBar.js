@@ -33,7 +33,12 @@ export function TabBar({ state, navigation, insets }) {
       role="tablist"
       style={[
         styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: insets.bottom },
+        { backgroundColor: colors.card, borderColor: colors.border },
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left + spacing.tiny,
+          paddingRight: insets.right + spacing.tiny,
+        },
       ]}
     >
       {state.routes.map((route, index) => {
@@ -68,7 +73,7 @@ export function TabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: 1, paddingHorizontal: spacing.tiny },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: {
     flexGrow: 1,
     minWidth: sizes.target,
