@@ -11,6 +11,8 @@ export function AppStack({ children }) {
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'slide_from_right',
+        // iOS 26 otherwise goes back on any right swipe, also one on the seek bar or a zoomed page.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.page },
       }}
     >
