@@ -39,7 +39,7 @@ export default function SignInScreen() {
   }
 
   function openWithEmail(pathname) {
-    router.push({ pathname, params: { email: getValues('email') } });
+    router.navigate({ pathname, params: { email: getValues('email') } });
   }
 
   return (

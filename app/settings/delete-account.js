@@ -36,7 +36,7 @@ export default function DeleteAccountScreen() {
         variant="secondary"
         icon="download-outline"
         label={t('settings.deleteAccount.exportFirst')}
-        onPress={() => router.push(`/vault/${vaultId}/export`)}
+        onPress={() => router.navigate(`/vault/${vaultId}/export`)}
       />
       <TextField
         control={control}

@@ -10,6 +10,7 @@ export default function DevicesScreen() {
   return (
     <ListScreen
       title={t('settings.devices.title')}
+      hasOfflineBanner={false}
       query={sessions}
       items={sessions.data ?? []}
       renderItem={({ item }) => <DeviceRow session={item} />}

@@ -29,7 +29,7 @@ export default function SettingsScreen() {
         variant="dangerOutline"
         icon="trash-outline"
         label={t('settings.deleteAccount.title')}
-        onPress={() => router.push('/settings/delete-account')}
+        onPress={() => router.navigate('/settings/delete-account')}
       />
     </ScrollScreen>
   );

@@ -19,7 +19,7 @@ function useOpenChallenge() {
     await sessionStore
       .getState()
       .setPendingChallenge({ challengeId, email: normalizeEmail(email) });
-    router.push({ pathname: '/verify', params });
+    router.navigate({ pathname: '/verify', params });
   };
 }
 

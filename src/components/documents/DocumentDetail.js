@@ -35,7 +35,7 @@ export function DocumentDetail({ document }) {
     if (await deleteRecord(id, name)) router.dismissTo(getSectionRoute(vaultId, 'documents'));
   }
 
-  const openForm = () => router.push(getDocumentsRoute(vaultId, 'form', { id }));
+  const openForm = () => router.navigate(getDocumentsRoute(vaultId, 'form', { id }));
   const actions = vault?.canEdit && (
     <DetailActions
       onEdit={document.isDamaged ? undefined : openForm}

@@ -40,7 +40,7 @@ export function DocumentRow({ document, variant = 'list' }) {
       title={getDocumentName(t, document)}
       subtitle={subtitle}
       onPress={() =>
-        router.push(getDocumentsRoute(document.vaultId, 'viewer', { id: document.id }))
+        router.navigate(getDocumentsRoute(document.vaultId, 'viewer', { id: document.id }))
       }
     >
       {Boolean(detail) && <AppText variant="supporting">{detail}</AppText>}

@@ -28,7 +28,7 @@ export function DocumentViewer({ document }) {
         variant="secondary"
         icon="information-circle-outline"
         label={t('documents.viewer.details')}
-        onPress={() => router.push(getDocumentsRoute(document.vaultId, document.id))}
+        onPress={() => router.navigate(getDocumentsRoute(document.vaultId, document.id))}
         style={styles.action}
       />
       {!isLargeText && !error && (

@@ -76,7 +76,9 @@ export function NewDocumentForm({ vaultId, file, suggestedCategory }) {
           color="info"
           title={joinDetails([kindLabel, formatFileSize(file.sizeBytes)])}
           subtitle={canPreview && t('documents.form.preview')}
-          onPress={canPreview ? () => router.push(getDocumentsRoute(vaultId, 'viewer')) : undefined}
+          onPress={
+            canPreview ? () => router.navigate(getDocumentsRoute(vaultId, 'viewer')) : undefined
+          }
         />
       </RowGroup>
       <DocumentFields control={form.control} onCategoryChange={suggestName} />

@@ -18,7 +18,7 @@ export function UploadSourceSheet({ vaultId, category, onClose }) {
 
   async function openSource(source) {
     if (source === 'camera') {
-      router.push(getDocumentsRoute(vaultId, 'scan', { category }));
+      router.navigate(getDocumentsRoute(vaultId, 'scan', { category }));
       return;
     }
     try {
@@ -26,7 +26,7 @@ export function UploadSourceSheet({ vaultId, category, onClose }) {
       if (!file) return;
       // A photo's name is a serial number, which would mean nothing in the list.
       await stageFile(source === 'file' ? file : { ...file, name: '' });
-      router.push(getDocumentsRoute(vaultId, 'form', { category }));
+      router.navigate(getDocumentsRoute(vaultId, 'form', { category }));
     } catch (error) {
       showError(error, t('documents.source.refusedTitle'));
     }

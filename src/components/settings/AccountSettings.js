@@ -17,18 +17,18 @@ export function AccountSettings() {
           icon="person-outline"
           title={t('settings.name.title')}
           subtitle={user.displayLabel}
-          onPress={() => router.push('/settings/name')}
+          onPress={() => router.navigate('/settings/name')}
         />
         <ListRow
           icon="mail-outline"
           title={t('settings.email.title')}
           subtitle={user.email}
-          onPress={() => router.push('/settings/email')}
+          onPress={() => router.navigate('/settings/email')}
         />
         <ListRow
           icon="key-outline"
           title={t(user.hasPassword ? 'settings.password.change' : 'settings.password.set')}
-          onPress={() => router.push('/settings/password')}
+          onPress={() => router.navigate('/settings/password')}
         />
       </RowGroup>
     </>

@@ -33,20 +33,20 @@ export function SecuritySettings() {
           color="success"
           title={t('settings.twoStep.title')}
           subtitle={t(user.twoStepEnabled ? 'settings.on' : 'settings.off')}
-          onPress={() => router.push('/settings/two-step')}
+          onPress={() => router.navigate('/settings/two-step')}
         />
         <ListRow
           icon="phone-portrait-outline"
           color="success"
           title={t('settings.devices.title')}
           subtitle={t('settings.devices.subtitle')}
-          onPress={() => router.push('/settings/devices')}
+          onPress={() => router.navigate('/settings/devices')}
         />
         <ListRow
           icon="lock-closed-outline"
           color="success"
           title={t('settings.privacy.title')}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         {isLockAvailable ? (
           <Toggle

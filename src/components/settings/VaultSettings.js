@@ -32,14 +32,14 @@ export function VaultSettings() {
           color="info"
           title={t('settings.export.title')}
           subtitle={t('settings.export.subtitle')}
-          onPress={() => router.push(`/vault/${user.vaultId}/export`)}
+          onPress={() => router.navigate(`/vault/${user.vaultId}/export`)}
         />
         <ListRow
           icon="list-outline"
           color="violet"
           title={t('settings.activity.title')}
           subtitle={t('settings.activity.subtitle')}
-          onPress={() => router.push(`/vault/${user.vaultId}/activity`)}
+          onPress={() => router.navigate(`/vault/${user.vaultId}/activity`)}
         />
         <Toggle
           label={t('settings.reviewReminder.title')}
