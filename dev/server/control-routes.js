@@ -10,7 +10,10 @@ function defineBody(required, properties) {
 }
 
 const USER_BODY = defineBody(['email'], { email: STRING, displayLabel: STRING, password: STRING });
-const TIME_SHIFT_BODY = defineBody(['userId', 'minutes'], { userId: STRING, minutes: { type: 'number' } });
+const TIME_SHIFT_BODY = defineBody(['userId', 'minutes'], {
+  userId: STRING,
+  minutes: { type: 'number' },
+});
 const SMTP_BODY = defineBody(['isStopped'], { isStopped: { type: 'boolean' } });
 const SMTP_FAILURE_BODY = defineBody(['to'], { to: STRING, isPermanent: { type: 'boolean' } });
 const FAULT_BODY = defineBody(['route'], {

@@ -59,7 +59,7 @@ export async function createGrantee(owner, { label = 'Anna', ...shareFields } = 
 }
 
 /** Returns the first capture group of `pattern` in the newest mail to `email` that matches it. */
-export async function waitForMailMatch(email, pattern) {
+async function waitForMailMatch(email, pattern) {
   for (let attempt = 0; attempt < 100; attempt += 1) {
     const mails = await devApi.get('/dev/outbox', { params: { to: email } });
     const match = mails.map(({ text }) => text.match(pattern)).findLast(Boolean);

@@ -11,7 +11,7 @@ function createWriteError(table, id) {
 }
 
 /** Merges a row's plain columns with its decrypted content. */
-export function decryptRecord(vaultKey, { table, emptyContent }, { content, ...columns }) {
+function decryptRecord(vaultKey, { table, emptyContent }, { content, ...columns }) {
   const fields = decryptContent(vaultKey, getTableName(table), columns.id, content);
   return Object.assign(columns, fields ?? { ...emptyContent, isDamaged: true });
 }
