@@ -9,7 +9,6 @@ import {
 import { saveRecord } from '../services/save-record';
 import { removeCachedRecord, upsertCachedRecord } from '../store/cache-updates';
 import { queryKeys } from '../store/query-keys';
-import { getMessageDraftKey } from '../utils/messages';
 import { useApiClient, useRuntime } from './use-runtime';
 
 export function getMessagesQuery(apiClient, vaultId) {
@@ -47,12 +46,10 @@ export function useSetMessageStatus({ id, vaultId }) {
 }
 
 export function useDeleteMessage(vaultId) {
-  const { accountStorage, apiClient, queryClient } = useRuntime();
+  const { apiClient, queryClient } = useRuntime();
   return useMutation({
     mutationFn: (messageId) => deleteMessage(apiClient, messageId),
-    onSuccess(_, messageId) {
-      accountStorage.remove(getMessageDraftKey(vaultId, messageId));
-      return removeCachedRecord(queryClient, queryKeys.messages(vaultId), messageId);
-    },
+    onSuccess: (_, messageId) =>
+      removeCachedRecord(queryClient, queryKeys.messages(vaultId), messageId),
   });
 }

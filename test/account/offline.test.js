@@ -77,13 +77,29 @@ describe('cached content', () => {
     const { adapters, runtime } = await renderApp({ user: grantee });
     await waitForCachedEntries(adapters, owner);
     await waitFor(() => expect(runtime.queryClient.isFetching()).toBe(0));
-    const draftKey = `vault/${owner.vaultId}/drafts/entry-financial`;
+    const draftKey = `vault/${owner.vaultId}/drafts/entry/financial`;
     await runtime.accountStorage.write(draftKey, { title: 'Checking' });
 
     await owner.api.put(`/shares/${grantee.share.id}`, { level: 'limited', sections: ['family'] });
     await returnToForeground(adapters);
 
     await waitFor(() => expect(getAccountKeys(adapters)).not.toContain(`account/${draftKey}`));
+  });
+
+  test('removes the draft of a deleted entry', async () => {
+    const owner = await createUser();
+    const { id } = await createEntry(owner);
+    const location = `/vault/${owner.vaultId}/entries/${id}`;
+    const { runtime } = await renderApp({ user: owner, location });
+    const draftKey = `vault/${owner.vaultId}/drafts/entry/${id}`;
+    await runtime.accountStorage.write(draftKey, { id, title: 'Checking' });
+
+    await press('Delete');
+    await screen.findByText('Delete “Checking”?');
+    await press('Delete');
+    await screen.findByText('Deleted');
+
+    expect(await runtime.accountStorage.read(draftKey)).toBeNull();
   });
 
   test('shows a list although every cache write fails', async () => {

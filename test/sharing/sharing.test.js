@@ -161,7 +161,7 @@ describe('changing access', () => {
     const owner = await createUser();
     const grantee = await createGrantee(owner, { label: 'Anna' });
     const ownerApp = await renderApp({ user: owner, location: '/sharing' });
-    await press(/Anna/);
+    await press(new RegExp(grantee.email));
     await press('Revoke access');
     await press('Revoke');
     await screen.findByText('Anna no longer has access');

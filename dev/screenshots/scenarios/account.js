@@ -115,6 +115,18 @@ export const scenarios = {
     await capture(page, 'Devices, offline');
   },
 
+  async 'render error'({ openApp, capture }) {
+    const page = await openApp({ user: await createUser(), path: '/settings' });
+    await page.route('**/me/sessions', async (route) =>
+      route.fulfill({ response: await route.fetch(), json: [null] }),
+    );
+    await press(page, /^Signed-in devices/);
+    await waitForText(page, 'Something went wrong');
+    await capture(page, 'Recovery');
+    // Closing the page discards the provoked error, which would fail the run.
+    await page.close();
+  },
+
   async 'lock and session end'({ openApp, capture }) {
     const user = await createUser();
     const page = await openApp({ user, settings: { biometrics: 'reject' } });
