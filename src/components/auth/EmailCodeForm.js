@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useResendCode } from '../../hooks/use-auth';
 import { useErrorDialog } from '../../hooks/use-dialog';
 import { useToast } from '../../hooks/use-toast';
-import { getErrorMessage } from '../../utils/error-message';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { DetailHeading } from '../common/DetailHeading';
 import { FormScreen } from '../common/FormScreen';
-import { Notice } from '../common/Notice';
+import { SaveError } from '../common/SaveError';
 import { EmailCodeField } from './EmailCodeField';
 
 /** Asks for the code of `challenge`, `{ challengeId, email }`. Other props go to FormScreen. */
@@ -35,7 +34,7 @@ export function EmailCodeForm({ challenge, control, error, onSubmit, children, .
       <AppText>{t('auth.code.message', { email: challenge.email })}</AppText>
       <EmailCodeField control={control} hint={t('auth.code.hint')} onSubmitEditing={onSubmit} />
       {children}
-      {error && <Notice color="danger" message={getErrorMessage(t, error)} />}
+      {error && <SaveError error={error} />}
       <Button
         variant="text"
         label={t('auth.code.resend')}
