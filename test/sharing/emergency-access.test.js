@@ -122,7 +122,7 @@ test('lets the requester cancel a waiting request', async () => {
   await press('Cancel my request');
   await press('Yes, cancel it');
 
-  await screen.findByText('Request cancelled');
+  await screen.findByText('Request canceled');
   expect(await listRequests(owner)).toMatchObject([{ status: 'cancelled' }]);
 });
 

@@ -193,6 +193,17 @@ describe('changing access', () => {
     await waitFor(async () => expect(await readStoredText(runtime)).not.toContain('Checking'));
   });
 
+  test('removes a section that is no longer shared although its list fails to load', async () => {
+    const { owner, grantee, adapters, runtime } = await renderSharedSection({ level: 'view' });
+    await owner.api.put(`/shares/${grantee.share.id}`, { level: 'limited', sections: ['family'] });
+    const fault = { token: grantee.token, method: 'GET', route: '/vaults/:id/entries' };
+    await devApi.post('/dev/faults', { ...fault, status: 503 });
+
+    await returnToForeground(adapters);
+
+    await waitFor(async () => expect(await readStoredText(runtime)).not.toContain('Checking'));
+  });
+
   test('dismisses a revoked vault from Shared With Me', async () => {
     const owner = await createUser('Margaret');
     const grantee = await createGrantee(owner);

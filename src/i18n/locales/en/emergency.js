@@ -188,7 +188,7 @@ export default {
       message: 'Nothing will open. If you ask again, the wait starts over.',
       confirm: 'Yes, cancel it',
       cancel: 'Keep waiting',
-      done: 'Request cancelled',
+      done: 'Request canceled',
     },
     confirm: {
       button: 'Confirm that {{owner}} has died',
