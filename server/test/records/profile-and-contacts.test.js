@@ -88,3 +88,16 @@ test('keeps the call order when a contact is edited', async () => {
 
   assert.equal(updated.callOrder, 0);
 });
+
+test('refuses contact 1,001', async () => {
+  const owner = await server.createUser();
+  await server.query(
+    `insert into contacts (id, vault_id, section, content)
+     select gen_random_uuid(), $1, 'family', '' from generate_series(1, 1000)`,
+    [owner.vaultId],
+  );
+
+  const response = await owner.post(`/vaults/${owner.vaultId}/contacts`, buildContact());
+
+  assertError(response, 422, 'limit_exceeded');
+});

@@ -161,3 +161,16 @@ test('sends no notice for a release that was withdrawn before the job ran', asyn
 
   assert.deepEqual(getReleaseMails(recipient), []);
 });
+
+test('refuses message 501', async () => {
+  const owner = await server.createUser();
+  await server.query(
+    `insert into messages (id, vault_id, kind, content)
+     select gen_random_uuid(), $1, 'letter', '' from generate_series(1, 500)`,
+    [owner.vaultId],
+  );
+
+  const response = await owner.post(`/vaults/${owner.vaultId}/messages`, buildLetter());
+
+  assertError(response, 422, 'limit_exceeded');
+});
