@@ -54,8 +54,7 @@ export const scenarios = {
     await press(page, 'Continue');
     await waitForText(page, /wrong or has expired/);
     await capture(page, 'Code entry, wrong code');
-    await fillField(page, 'Code', await waitForCode(email));
-    await press(page, 'Continue');
+    await goToPath(page, `/verify?code=${await waitForCode(email)}`);
     await waitForText(page, 'Welcome');
     await capture(page, 'Welcome');
   },
