@@ -1,3 +1,4 @@
+import { getRequesters } from './emergency-plan';
 import { formatDuration, formatLongDate, joinDetails } from './format';
 import { getRecordRoute } from './record-routes';
 import { formatLabels } from './share-text';
@@ -55,7 +56,7 @@ export function getDeliveryWarnings(message, shares) {
   if (!message.releaseOnDeath || message.status === 'released') return warnings;
 
   if (recipients.length === 0) return [{ reason: 'no_recipient' }];
-  if (!shares.some((share) => isShareActive(share) && share.canRequestAccess)) {
+  if (getRequesters(shares).length === 0) {
     warnings.push({ reason: 'no_requester' });
   }
   return warnings;

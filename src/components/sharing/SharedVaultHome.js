@@ -15,6 +15,7 @@ import { SectionHeading } from '../common/SectionHeading';
 import { SummaryCard } from '../common/SummaryCard';
 import { RequestRow } from '../emergency/RequestRow';
 import { ReceivedMessages } from '../messages/ReceivedMessages';
+import { ReadOnlyBadge } from '../records/ReadOnlyBadge';
 import { SearchButton } from '../records/SearchButton';
 import { SectionGrid } from '../records/SectionGrid';
 import { LeaveVaultButton } from './LeaveVaultButton';
@@ -31,7 +32,7 @@ export function SharedVaultHome({ vault }) {
   const accessBadge = vault.canEdit ? (
     <Badge icon="pencil" color="success" label={t('sharing.vault.canEdit')} />
   ) : (
-    <Badge icon="eye" label={t('common.viewOnly')} />
+    <ReadOnlyBadge />
   );
 
   return (

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../../src/components/common/Badge';
 import { FloatingButton } from '../../../../src/components/common/FloatingButton';
 import { ListScreen } from '../../../../src/components/common/ListScreen';
 import { SectionHeading } from '../../../../src/components/common/SectionHeading';
@@ -10,6 +9,7 @@ import { DocumentListItem } from '../../../../src/components/documents/DocumentL
 import { DocumentsEmptyState } from '../../../../src/components/documents/DocumentsEmptyState';
 import { UploadRow } from '../../../../src/components/documents/UploadRow';
 import { UploadSourceSheet } from '../../../../src/components/documents/UploadSourceSheet';
+import { ReadOnlyBadge } from '../../../../src/components/records/ReadOnlyBadge';
 import { SearchButton } from '../../../../src/components/records/SearchButton';
 import { useDocuments } from '../../../../src/hooks/use-documents';
 import { useStoredUploadToast, useUploads } from '../../../../src/hooks/use-uploads';
@@ -57,7 +57,7 @@ export default function DocumentListScreen() {
           items.length > 0 && (
             <SectionHeading
               title={t('documents.list.sharedBy', { name: vault.ownerLabel })}
-              trailing={!vault.canEdit && <Badge icon="eye" label={t('common.viewOnly')} />}
+              trailing={!vault.canEdit && <ReadOnlyBadge />}
             />
           )
         }
